@@ -1,0 +1,7 @@
+/** Small flags that belong to the device. Writes are not atomic with database transactions. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  clear(): Promise<void>;
+}

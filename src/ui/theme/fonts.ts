@@ -1,0 +1,13 @@
+import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
+import { DMSans_500Medium } from '@expo-google-fonts/dm-sans/500Medium';
+import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
+import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold';
+
+import { fontFamilies } from './tokens';
+
+export const FONT_ASSETS = {
+  [fontFamilies.display]: Manrope_800ExtraBold,
+  [fontFamilies.regular]: DMSans_400Regular,
+  [fontFamilies.medium]: DMSans_500Medium,
+  [fontFamilies.bold]: DMSans_700Bold,
+};
