@@ -1,0 +1,88 @@
+/** Artwork keeps these colours in every theme; only its backdrop follows the theme. */
+export const artColors = {
+  ink: '#22302a',
+  slate: '#4d5b61',
+  navy: '#4a6785',
+  grey: '#a5b0b8',
+  greyDark: '#86939d',
+  white: '#ffffff',
+  cream: '#fff7ec',
+  creamDark: '#e9ddc9',
+  sand: '#f5dfc2',
+  sandDark: '#e9c9a5',
+  fur: '#efd6b8',
+  brown: '#b9855c',
+  brownDark: '#a9764f',
+  brownDeep: '#7a3f22',
+  yellowLight: '#fbe3a4',
+  yellow: '#f6c453',
+  yellowDark: '#dfa22f',
+  orange: '#ee9150',
+  orangeDark: '#e07b3c',
+  coralLight: '#f0a58c',
+  coral: '#e9836b',
+  coralDark: '#d26a54',
+  pink: '#f4b0bd',
+  pinkDark: '#e48ba1',
+  lilac: '#c9a4de',
+  purpleLight: '#cfc4ea',
+  purple: '#8a77b8',
+  purpleDark: '#7361a3',
+  blueLight: '#c4dff2',
+  blue: '#7fb0d8',
+  blueDark: '#5b91bf',
+  greenLight: '#a6d8b6',
+  green: '#66b27c',
+  greenDark: '#3f8f66',
+  pot: '#f2b869',
+  potRim: '#f7cc8b',
+  potShadow: '#e3a04c',
+  potCheek: '#ec9468',
+} as const;
+
+/** The `bright` set is for dark backgrounds, where the `deep` stems are invisible. */
+export const foliageColors = {
+  deep: {
+    stem: '#2f7355',
+    side: { left: '#3f8f66', right: '#4f9f73' },
+    center: { left: '#5fae7f', right: '#7cc496' },
+  },
+  bright: {
+    stem: '#56a67a',
+    side: { left: '#5cad80', right: '#6fbc8f' },
+    center: { left: '#74c193', right: '#93d4a9' },
+  },
+} as const;
+
+export type FoliageTone = keyof typeof foliageColors;
+
+export const sceneColors = {
+  light: {
+    sky: '#fdf2d9',
+    outerHalo: '#fbe7b5',
+    innerHalo: '#f8db93',
+    cloud: '#ffffff',
+    farHill: '#cfe6d6',
+    middleHill: '#b1d7be',
+    nearHill: '#92c5a4',
+    shrub: '#5fa77d',
+    shrubCenter: '#3f8f66',
+    wall: '#ffffff',
+    roof: '#d98a5b',
+    door: '#2f7355',
+  },
+  dark: {
+    sky: '#17252f',
+    outerHalo: '#1d303d',
+    innerHalo: '#253d4c',
+    cloud: '#314856',
+    farHill: '#1b3530',
+    middleHill: '#214337',
+    nearHill: '#295341',
+    shrub: '#3b7859',
+    shrubCenter: '#4c926d',
+    wall: '#8795a0',
+    roof: '#8f5a42',
+    door: '#253d4c',
+  },
+} as const;
