@@ -1,0 +1,48 @@
+import { File } from 'expo-file-system';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+import type { SqlConnection, SqlStorage, SqlValue } from '@/core/services/sql';
+
+import { deleteIfExists, getDirectory } from './directories';
+
+export const DATABASE_FILE_NAME = 'pocket-thyme.db';
+export const JOURNAL_FILE_NAMES = ['wal', 'shm', 'journal'].map(
+  (suffix) => `${DATABASE_FILE_NAME}-${suffix}`,
+);
+
+async function executeStatement(
+  database: SQLiteDatabase,
+  sql: string,
+  params: SqlValue[],
+): Promise<SqlValue[][]> {
+  const statement = await database.prepareAsync(sql);
+  try {
+    const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
+    return await result.getAllAsync();
+  } finally {
+    // sqlite3_finalize fails only after a failed statement, whose own error it would replace.
+    await statement.finalizeAsync().catch(() => undefined);
+  }
+}
+
+async function openConnection(): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(DATABASE_FILE_NAME);
+  return {
+    execute: (sql, params = []) => executeStatement(database, sql, params),
+    close: () => database.closeAsync(),
+  };
+}
+
+async function deleteDatabase(): Promise<void> {
+  // deleteDatabaseAsync rejects when the file is missing. Opening a connection creates it.
+  const connection = await openConnection();
+  await connection.close();
+  await deleteDatabaseAsync(DATABASE_FILE_NAME);
+
+  // expo-sqlite leaves the journal files, which can still hold rows after a crash.
+  for (const fileName of JOURNAL_FILE_NAMES) {
+    deleteIfExists(new File(getDirectory('database'), fileName));
+  }
+}
+
+export const sqlStorage: SqlStorage = { openConnection, deleteDatabase };
