@@ -23,7 +23,7 @@ const layerZones = [
   ...featureNames.map((name) => ({
     target: `./src/features/${name}`,
     from: './src/features',
-    except: [`./${name}`, './common'],
+    except: [...new Set([`./${name}`, './common'])],
   })),
   { target: './app', from: './src', except: ['./features'] },
   { target: ['./app', './src', './modules', './index.ts'], from: ['./dev', './test'] },
