@@ -1,0 +1,39 @@
+import { balances, entitlements } from './database/schema';
+import type { Db } from './database/database';
+import { type Entitlement, getPlan, type Plan } from './plans/plan';
+import type { Services } from './services';
+import { type Day, getLaterDay, getLocalDay } from './time/day';
+
+/** The database and the facts that stay fixed for the duration of one query or command. */
+export interface Context {
+  db: Db;
+  services: Services;
+  now: number;
+  timeZone: string;
+  /** The date that the device shows. */
+  deviceDay: Day;
+  /** The last day that a rollover opened. */
+  balanceDay: Day;
+  /** The family's current day. It never moves backwards, so no allowance is repeated. */
+  today: Day;
+  entitlement: Entitlement | null;
+  plan: Plan;
+}
+
+export interface CommandContext extends Context {
+  /** Defers a change outside the database, which a rollback could not undo, until after the commit. */
+  afterCommit: (effect: () => Promise<void>) => void;
+}
+
+export async function loadContext(db: Db, services: Services): Promise<Context> {
+  const [balance] = await db.select({ day: balances.day }).from(balances).limit(1);
+  const [entitlement = null] = await db.select().from(entitlements);
+  const now = services.clock.getTime();
+  const timeZone = services.clock.getTimeZone();
+  const deviceDay = getLocalDay(now, timeZone);
+  const balanceDay = balance?.day ?? deviceDay;
+  const today = getLaterDay(deviceDay, balanceDay);
+  const plan = getPlan(entitlement, now);
+
+  return { db, services, now, timeZone, deviceDay, balanceDay, today, entitlement, plan };
+}

@@ -1,0 +1,46 @@
+import type { Context } from '@/core/context';
+import type { Refusal } from '@/core/refusal';
+import { getTodayRules } from '@/core/rules/rule-book';
+import { calculateFitMin, type DayRules } from '@/core/rules/rule-set';
+
+import { type Balance, getAvailableMinutes, getBalance } from './balances';
+import type { Bucket, BucketMinutes } from './ledger-entry';
+
+export interface TransferLimits {
+  balance: Balance;
+  available: BucketMinutes;
+  rules: DayRules;
+}
+
+/** An adjustment has only a `source` (it removes minutes) or only a `target` (it adds them). */
+export interface BalanceChange {
+  source?: Bucket;
+  target?: Bucket;
+  minutes: number;
+}
+
+export async function getTransferLimits(
+  context: Context,
+  profileId: string,
+): Promise<TransferLimits> {
+  const balance = await getBalance(context, profileId);
+  return {
+    balance,
+    available: await getAvailableMinutes(context, balance),
+    rules: await getTodayRules(context, profileId),
+  };
+}
+
+/** Returns why `change` is not possible, naming the lower limit when it exceeds both. */
+export function findTransferRefusal(limits: TransferLimits, change: BalanceChange): Refusal | null {
+  const { source, target, minutes } = change;
+  const fitMin =
+    target === 'today' ? calculateFitMin(limits.balance.todayMin, limits.rules) : Infinity;
+  if (source) {
+    const availableMin = limits.available[`${source}Min`];
+    if (minutes > availableMin && availableMin < fitMin) {
+      return { code: 'insufficientMinutes', bucket: source, availableMin };
+    }
+  }
+  return minutes > fitMin ? { code: 'exceedsMaxAvailable', fitMin } : null;
+}

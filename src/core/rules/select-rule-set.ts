@@ -1,0 +1,90 @@
+import type { Plan } from '@/core/plans/plan';
+import { requireFound } from '@/core/refusal';
+import { addDays, countDaysBetween, type Day, getWeekday, type Weekday } from '@/core/time/day';
+
+import {
+  type CalendarException,
+  isFamilyDefault,
+  type RuleSet,
+  type SpecialRange,
+} from './rule-set';
+
+export interface RuleBook {
+  ruleSets: RuleSet[];
+  exceptionsByDay: Map<Day, CalendarException>;
+  weekendDays: Weekday[];
+}
+
+interface RuleSetCriteria {
+  /** `null` selects among the family's rule sets only. */
+  profileId: string | null;
+  day: Day;
+  plan: Plan;
+}
+
+function getMonthAndDate(day: Day): string {
+  return day.slice('YYYY-'.length);
+}
+
+function coversMonthAndDate(range: SpecialRange, monthAndDate: string): boolean {
+  const isAfterStart = monthAndDate >= getMonthAndDate(range.startDay);
+  const isBeforeEnd = monthAndDate <= getMonthAndDate(range.endDay);
+  const spansNewYear = !range.endDay.startsWith(range.startDay.slice(0, 'YYYY'.length));
+  return spansNewYear ? isAfterStart || isBeforeEnd : isAfterStart && isBeforeEnd;
+}
+
+function coversDay(range: SpecialRange, day: Day): boolean {
+  if (!range.isYearly || day <= range.endDay) {
+    return range.startDay <= day && day <= range.endDay;
+  }
+  // In a common year, a yearly 29 February falls on 28 February.
+  const replacesLeapDay = day.endsWith('02-28') && addDays(day, 1).endsWith('03-01');
+  return (
+    coversMonthAndDate(range, getMonthAndDate(day)) ||
+    (replacesLeapDay && coversMonthAndDate(range, '02-29'))
+  );
+}
+
+/** Lists the special rule sets that cover `day`: shortest range first, then newest. */
+function listSpecialRuleSets(ruleSets: RuleSet[], day: Day): RuleSet[] {
+  return ruleSets
+    .flatMap((ruleSet) => ruleSet.specialRanges.map((range) => ({ ruleSet, range })))
+    .filter(({ range }) => coversDay(range, day))
+    .map((match) => ({
+      ...match,
+      dayCount: countDaysBetween(match.range.startDay, match.range.endDay),
+    }))
+    .sort(
+      (first, second) =>
+        first.dayCount - second.dayCount || second.range.createdAt - first.range.createdAt,
+    )
+    .map(({ ruleSet }) => ruleSet);
+}
+
+/** A profile's own rule set wins over the family's. */
+function findMostSpecific(ruleSets: RuleSet[]): RuleSet | undefined {
+  return ruleSets.find((ruleSet) => ruleSet.profileId !== null) ?? ruleSets[0];
+}
+
+/** Selects by exception date, then special day, then weekday or weekend, then default. */
+export function selectRuleSet(
+  ruleBook: RuleBook,
+  { profileId, day, plan }: RuleSetCriteria,
+): RuleSet {
+  if (plan === 'free') {
+    return requireFound(ruleBook.ruleSets.find(isFamilyDefault));
+  }
+
+  const candidates = ruleBook.ruleSets.filter(
+    (ruleSet) => ruleSet.profileId === null || ruleSet.profileId === profileId,
+  );
+  const exception = ruleBook.exceptionsByDay.get(day);
+  const dayType = ruleBook.weekendDays.includes(getWeekday(day)) ? 'weekend' : 'weekday';
+  const ruleSet = requireFound(
+    candidates.find(({ id }) => id === exception?.ruleSetId) ??
+      findMostSpecific(listSpecialRuleSets(candidates, day)) ??
+      findMostSpecific(candidates.filter((candidate) => candidate.dayType === dayType)) ??
+      findMostSpecific(candidates.filter((candidate) => candidate.dayType === 'default')),
+  );
+  return exception?.noAllowance ? { ...ruleSet, allowanceMin: 0 } : ruleSet;
+}

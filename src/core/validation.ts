@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { RefusalError } from './refusal';
+import { countDaysBetween, type DayRange, WEEKDAYS } from './time/day';
+
+const MAX_RANGE_DAY_COUNT = 366;
+
+/** Counts code points, so that an emoji is one character. */
+function fitsLength(text: string, maxLength: number): boolean {
+  // The first comparison refuses a very long text without iterating it.
+  return text.length <= maxLength * 2 && [...text].length <= maxLength;
+}
+
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine((text) => fitsLength(text, maxLength), `Use ${maxLength} characters or fewer.`);
+}
+
+export function createWholeNumberSchema({ min, max }: { min: number; max: number }): z.ZodInt {
+  const message = `Enter a whole number from ${min} to ${max}.`;
+  return z.int(message).min(min, message).max(max, message);
+}
+
+export const idSchema = z.string().min(1).max(64);
+
+export const daySchema = z.iso.date('Choose a date.');
+
+export const weekdaysSchema = z
+  .array(z.literal(WEEKDAYS))
+  .min(1, 'Choose at least one day.')
+  .max(WEEKDAYS.length);
+
+export const dayRangeSchema = z
+  .object({ startDay: daySchema, endDay: daySchema })
+  .refine((range: DayRange) => range.startDay <= range.endDay, 'The last day is before the first.')
+  .refine(
+    (range: DayRange) => countDaysBetween(range.startDay, range.endDay) < MAX_RANGE_DAY_COUNT,
+    'Choose a year or less.',
+  );
+
+/** Returns the parsed `input`, or refuses with the message of its first issue. */
+export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input);
+  if (!result.success) {
+    const message = result.error.issues[0]?.message ?? result.error.message;
+    throw new RefusalError({ code: 'invalidInput', message });
+  }
+  return result.data;
+}
