@@ -1,0 +1,25 @@
+import type { Context } from '@/core/context';
+import { INSERTION_ORDER } from '@/core/database/rows';
+import { profiles } from '@/core/database/schema';
+import { markReadOnly } from '@/core/plans/plan';
+import { RefusalError } from '@/core/refusal';
+
+import { isUsableProfile, type Profile } from './profile';
+
+/** Lists every profile, oldest first, including the archived and read-only ones. */
+export async function listProfiles({ db, plan }: Context): Promise<Profile[]> {
+  const rows = await db.select().from(profiles).orderBy(INSERTION_ORDER);
+  return markReadOnly(plan, 'profiles', rows, (profile) => !profile.archived);
+}
+
+export async function listUsableProfiles(context: Context): Promise<Profile[]> {
+  return (await listProfiles(context)).filter(isUsableProfile);
+}
+
+export async function requireUsableProfile(context: Context, profileId: string): Promise<Profile> {
+  const profile = (await listUsableProfiles(context)).find(({ id }) => id === profileId);
+  if (!profile) {
+    throw new RefusalError({ code: 'profileUnavailable' });
+  }
+  return profile;
+}

@@ -1,0 +1,46 @@
+import type { Context } from '@/core/context';
+import { isUsableProfile, type Profile } from '@/core/profiles/profile';
+import { listProfiles } from '@/core/profiles/profile-queries';
+import { requireFound } from '@/core/refusal';
+import type { RewardRequest } from '@/core/rewards/reward';
+import { listOpenRewardRequests } from '@/core/rewards/reward-queries';
+
+import type { Report } from './report';
+import { listOpenReports } from './report-queries';
+
+export type PendingReport = Report & { profile: Profile };
+export type PendingRewardRequest = RewardRequest & { profile: Profile };
+
+export interface ReviewQueue {
+  reports: PendingReport[];
+  rewardRequests: PendingRewardRequest[];
+  /** The number of items of read-only profiles, which return to the queue with Premium. */
+  readOnlyCount: number;
+}
+
+function attachProfiles<Item extends { profileId: string }>(
+  items: Item[],
+  profiles: Profile[],
+): (Item & { profile: Profile })[] {
+  return items.map((item) => ({
+    ...item,
+    profile: requireFound(profiles.find(({ id }) => id === item.profileId)),
+  }));
+}
+
+/** Returns what waits for a parent, oldest first. */
+export async function getReviewQueue(context: Context): Promise<ReviewQueue> {
+  const profiles = await listProfiles(context);
+  const reports = attachProfiles(await listOpenReports(context, ['pending']), profiles);
+  const rewardRequests = attachProfiles(await listOpenRewardRequests(context), profiles);
+  return {
+    reports: reports.filter(({ profile }) => isUsableProfile(profile)),
+    rewardRequests: rewardRequests.filter(({ profile }) => isUsableProfile(profile)),
+    readOnlyCount: [...reports, ...rewardRequests].filter(({ profile }) => profile.isReadOnly)
+      .length,
+  };
+}
+
+export function countPendingReviews(queue: ReviewQueue): number {
+  return queue.reports.length + queue.rewardRequests.length;
+}

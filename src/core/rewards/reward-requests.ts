@@ -1,0 +1,116 @@
+import { eq } from 'drizzle-orm';
+
+import type { CommandContext } from '@/core/context';
+import { profiles, rewardRequests } from '@/core/database/schema';
+import { buildTransfer, type LedgerEntry } from '@/core/ledger/ledger-entry';
+import { listEffectiveEntries, reverseEntries } from '@/core/ledger/reverse-entries';
+import { writeLedger } from '@/core/ledger/write-ledger';
+import { requireUsableProfile } from '@/core/profiles/profile-queries';
+import { RefusalError } from '@/core/refusal';
+
+import type { RewardRequest, RewardRequestStatus } from './reward';
+import { getMemberRewards } from './reward-queries';
+
+type EntryOrigin = Pick<LedgerEntry, 'profileId' | 'title' | 'icon'> & { refId: string };
+
+function getEntryOrigin(request: RewardRequest): EntryOrigin {
+  return {
+    profileId: request.profileId,
+    refId: request.id,
+    title: request.name,
+    icon: request.icon,
+  };
+}
+
+/** Holds the reward's cost: unallocated reserved minutes first, and the rest from the bank. */
+export async function requestReward(
+  context: CommandContext,
+  profileId: string,
+  rewardId: string,
+): Promise<void> {
+  const { db, services, today, now } = context;
+  const profile = await requireUsableProfile(context, profileId);
+  const { rewards, openRequests, unallocatedMin } = await getMemberRewards(context, profileId);
+  const reward = rewards.find(({ id }) => id === rewardId);
+  if (!reward) {
+    throw new RefusalError({ code: 'rewardUnavailable' });
+  }
+  if (openRequests.some((request) => request.rewardId === rewardId)) {
+    throw new RefusalError({ code: 'rewardAlreadyRequested' });
+  }
+
+  const request: RewardRequest = {
+    id: services.crypto.createUuid(),
+    profileId,
+    rewardId,
+    name: reward.name,
+    icon: reward.icon,
+    costMin: reward.costMin,
+    status: 'requested',
+    day: today,
+    at: now,
+    decidedAt: null,
+  };
+  const minutes = Math.max(0, reward.costMin - unallocatedMin);
+  await writeLedger(
+    context,
+    buildTransfer({ ...getEntryOrigin(request), type: 'toReserve', minutes }),
+  );
+  await db.insert(rewardRequests).values(request);
+  if (profile.goalRewardId === rewardId) {
+    await db.update(profiles).set({ goalRewardId: null }).where(eq(profiles.id, profileId));
+  }
+}
+
+/** Moves a request between `requested` and a decision, and refuses any other change of status. */
+async function changeRequestStatus(
+  context: CommandContext,
+  requestId: string,
+  status: RewardRequestStatus,
+): Promise<RewardRequest> {
+  const { db, now } = context;
+  const [request] = await db.select().from(rewardRequests).where(eq(rewardRequests.id, requestId));
+  const isDecision = status !== 'requested';
+  if (!request || (request.status === 'requested') !== isDecision) {
+    throw new RefusalError({ code: 'alreadyHandled' });
+  }
+  await requireUsableProfile(context, request.profileId);
+  await db
+    .update(rewardRequests)
+    .set({ status, decidedAt: isDecision ? now : null })
+    .where(eq(rewardRequests.id, requestId));
+  return request;
+}
+
+export async function giveReward(context: CommandContext, requestId: string): Promise<void> {
+  const request = await changeRequestStatus(context, requestId, 'given');
+  await writeLedger(context, [
+    {
+      ...getEntryOrigin(request),
+      type: 'reserveSpend',
+      bucket: 'reserved',
+      minutes: -request.costMin,
+    },
+  ]);
+}
+
+/** Returns the request's full cost to the bank. */
+export async function declineReward(context: CommandContext, requestId: string): Promise<void> {
+  const request = await changeRequestStatus(context, requestId, 'declined');
+  await writeLedger(
+    context,
+    buildTransfer({ ...getEntryOrigin(request), type: 'reserveRefund', minutes: request.costMin }),
+  );
+}
+
+export async function undoRewardDecision(
+  context: CommandContext,
+  requestId: string,
+): Promise<void> {
+  await changeRequestStatus(context, requestId, 'requested');
+  const entries = await listEffectiveEntries(context, requestId);
+  await reverseEntries(
+    context,
+    entries.filter((entry) => entry.type !== 'toReserve'),
+  );
+}

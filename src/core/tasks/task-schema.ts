@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { ICON_NAMES } from '@/core/pictures';
+import {
+  createTextSchema,
+  createWholeNumberSchema,
+  idSchema,
+  weekdaysSchema,
+} from '@/core/validation';
+
+import { TIMES_OF_DAY } from './task';
+
+export const TASK_TITLE_MAX_LENGTH = 60;
+export const TASK_VALUE_MIN_RANGE = { min: 1, max: 240 };
+export const DAILY_LIMIT_RANGE = { min: 1, max: 10 };
+
+export const taskSchema = z.object({
+  id: idSchema,
+  title: createTextSchema(TASK_TITLE_MAX_LENGTH).min(1, 'Give the task a name.'),
+  icon: z.enum(ICON_NAMES),
+  valueMin: createWholeNumberSchema(TASK_VALUE_MIN_RANGE),
+  countable: z.boolean(),
+  dailyLimit: createWholeNumberSchema(DAILY_LIMIT_RANGE),
+  weekdays: weekdaysSchema,
+  timeOfDay: z.enum(TIMES_OF_DAY),
+  assignedProfileIds: z.array(idSchema),
+  isShared: z.boolean(),
+  active: z.boolean(),
+});
+export type TaskInput = z.infer<typeof taskSchema>;

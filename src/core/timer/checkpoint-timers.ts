@@ -1,0 +1,32 @@
+import type { CommandContext } from '@/core/context';
+import { MS_PER_HOUR, MS_PER_MIN } from '@/core/time/duration';
+
+import { updateSession } from './refund-session';
+import { syncTimerNotifications } from './timer-notifications';
+import { listCurrentSessions } from './timer-queries';
+import { getSessionEndAt, type TimerSession } from './timer-session';
+
+const ENDED_SCREEN_TIMEOUT_MS = MS_PER_HOUR;
+const DELIVERY_TOLERANCE_MS = MS_PER_MIN;
+
+function hasEndedBefore(session: TimerSession, instant: number): boolean {
+  return session.state === 'ended' && getSessionEndAt(session) < instant;
+}
+
+/** Stores each session's remaining time, so that setting the clock back cannot return minutes. */
+export async function checkpointTimers(context: CommandContext): Promise<void> {
+  for (const session of await listCurrentSessions(context)) {
+    const dismissed = hasEndedBefore(session, context.now - ENDED_SCREEN_TIMEOUT_MS);
+    await updateSession(context, { ...session, dismissed });
+  }
+}
+
+/** Schedules the notifications again, because a clock change or a reboot can shift or drop them. */
+export async function rescheduleTimerNotifications(context: CommandContext): Promise<void> {
+  for (const session of await listCurrentSessions(context)) {
+    // Cancelling for a session that has just ended could suppress its notification.
+    if (session.state !== 'ended' || hasEndedBefore(session, context.now - DELIVERY_TOLERANCE_MS)) {
+      await syncTimerNotifications(context, session);
+    }
+  }
+}

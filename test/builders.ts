@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ProfileInput } from '@/core/profiles/profile-schema';
+import type { RewardInput } from '@/core/rewards/reward-schema';
+import { INITIAL_RULES, type RuleSet } from '@/core/rules/rule-set';
+import type { TaskInput } from '@/core/tasks/task-schema';
+import { WEEKDAYS } from '@/core/time/day';
+
+export const TEST_PIN = '2468';
+export const TEST_RECOVERY = { question: 'What was my first job?', answer: 'Paper round' };
+
+export function buildProfile(overrides: Partial<ProfileInput> = {}): ProfileInput {
+  return { id: randomUUID(), name: 'Maya', colour: 'orange', avatar: 'fox', ...overrides };
+}
+
+export function buildTask(overrides: Partial<TaskInput> = {}): TaskInput {
+  return {
+    id: randomUUID(),
+    title: 'Tidy my room',
+    icon: 'broom',
+    valueMin: 20,
+    countable: false,
+    dailyLimit: 1,
+    weekdays: [...WEEKDAYS],
+    timeOfDay: 'anyTime',
+    assignedProfileIds: [],
+    isShared: false,
+    active: true,
+    ...overrides,
+  };
+}
+
+export function buildReward(overrides: Partial<RewardInput> = {}): RewardInput {
+  return {
+    id: randomUUID(),
+    name: 'Bake together',
+    icon: 'cookie',
+    costMin: 45,
+    kind: 'nonScreen',
+    assignedProfileIds: [],
+    ...overrides,
+  };
+}
+
+export function buildRuleSet(overrides: Partial<RuleSet> = {}): RuleSet {
+  return {
+    ...INITIAL_RULES,
+    id: randomUUID(),
+    name: 'Rules',
+    dayType: 'default',
+    profileId: null,
+    specialRanges: [],
+    createdAt: 0,
+    ...overrides,
+  };
+}
