@@ -12,7 +12,10 @@ export interface Product {
 export interface StoreEntitlement {
   isPremium: boolean;
   productId: string | null;
+  /** When Premium ends unless the store confirms it again. It can be later than the paid period. */
   expiresAt: number | null;
+  /** The next billing date, or `null` when the store gives none or renewal is turned off. */
+  renewsAt: number | null;
 }
 
 export type PurchaseResult =
@@ -20,10 +23,27 @@ export type PurchaseResult =
   | { status: 'pending' }
   | { status: 'cancelled' };
 
-/** The app store's billing. Every method rejects when the store is unreachable. */
+export type RestoreResult =
+  { status: 'completed'; entitlement: StoreEntitlement } | { status: 'cancelled' };
+
+/** The app store's billing. Every asynchronous method rejects when the store is unreachable. */
 export interface BillingService {
   getProducts(): Promise<Product[]>;
+  /** Shows the store's payment sheet and settles when it closes. */
   purchase(productId: string): Promise<PurchaseResult>;
-  restore(): Promise<StoreEntitlement>;
+  /** Can show the store's sign-in sheet, which the user can cancel. */
+  restore(): Promise<RestoreResult>;
   getEntitlement(): Promise<StoreEntitlement>;
+  /** Confirms the delivery of every paid purchase. Google Play refunds one that is not confirmed. */
+  finishPurchases(): Promise<void>;
+  openSubscriptionPage(): Promise<void>;
+  /** Reports changes made outside `purchase`, such as an Ask to Buy approval or a renewal. */
+  subscribeToUpdates(listener: () => void): () => void;
 }
+
+export const NO_ENTITLEMENT: StoreEntitlement = {
+  isPremium: false,
+  productId: null,
+  expiresAt: null,
+  renewsAt: null,
+};
