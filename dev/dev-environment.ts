@@ -28,6 +28,7 @@ export interface DevControls {
   advanceClock(minutes: number): Promise<void>;
   setFault(name: FaultName | null): void;
   setBillingMode(mode: BillingMode): Promise<void>;
+  approvePurchase(): Promise<void>;
 }
 
 async function resetDevice(services: DevServices, devStorage: KeyValueStorage): Promise<void> {
@@ -62,6 +63,9 @@ async function applyOptions(
   }
   await clock.advanceTime(options.advanceMin ?? 0);
 
+  if (options.approvePurchase !== undefined) {
+    await billing.approvePendingPurchase();
+  }
   if (options.billing) {
     await devStorage.setItem(BILLING_MODE_KEY, options.billing);
   }
@@ -93,6 +97,10 @@ export function createDevEnvironment(
   const billing = new FakeBilling({ clock, storage: devStorage, isOnline });
   const devServices = { ...hostServices, billing, clock };
   const setup = applyOptions(devServices, devStorage, options);
+  // The app shows only its database error screen, so the cause is rethrown for the console.
+  void setup.catch((error: unknown) => {
+    throw error;
+  });
 
   let fault = options.fault ?? null;
   const sqlStorage = injectSqlFaults(devServices.sqlStorage, () => fault);
@@ -112,6 +120,7 @@ export function createDevEnvironment(
         billing.mode = mode;
         await devStorage.setItem(BILLING_MODE_KEY, mode);
       },
+      approvePurchase: () => billing.approvePendingPurchase(),
     },
   };
 }

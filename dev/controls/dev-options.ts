@@ -18,6 +18,8 @@ const devOptionsSchema = z.object({
   now: z.coerce.date().optional(),
   advanceMin: z.coerce.number().optional(),
   billing: z.enum(BILLING_MODES).optional(),
+  /** Completes the purchase that was made with `billing=pending`. */
+  approvePurchase: z.string().optional(),
   /** Applies until the next launch. */
   deny: z
     .string()
@@ -37,6 +39,7 @@ export const ONE_SHOT_PARAMETERS: (keyof DevOptions)[] = [
   'now',
   'advanceMin',
   'billing',
+  'approvePurchase',
 ];
 
 /** Parses a URL query such as `sample=free&deny=camera`, ignoring the app's own parameters. */

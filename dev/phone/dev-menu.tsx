@@ -20,6 +20,7 @@ const MENU_ITEMS = [
   { title: 'Advance clock: 1 day', query: `advanceMin=${24 * 60}` },
   { title: 'Advance clock: 35 days', query: `advanceMin=${35 * 24 * 60}` },
   ...BILLING_MODES.map((mode) => ({ title: `Billing: ${mode}`, query: `billing=${mode}` })),
+  { title: 'Approve the pending purchase', query: 'approvePurchase=true' },
   ...PERMISSION_NAMES.map((name) => ({ title: `Deny: ${name}`, query: `deny=${name}` })),
   ...FAULT_NAMES.map((name) => ({ title: `Fault: ${name}`, query: `fault=${name}` })),
   { title: 'Reset to a fresh install', query: 'reset=true' },
