@@ -7,9 +7,14 @@ import { withTimeout } from '@/core/time/timeout';
 const ENTITLEMENT_ROW_ID = 1;
 const STORE_QUERY_TIMEOUT_MS = 10_000;
 
+/** Awaits a call that has no timeout, because the user can stay in the store's sheet for minutes. */
+export function awaitStoreCall<Result>(call: Promise<Result>): Promise<Result> {
+  return refuseOnFailure(call, { code: 'storeUnavailable' });
+}
+
 /** Awaits a store query, and refuses with `storeUnavailable` on an error or after the timeout. */
 export function awaitStoreQuery<Result>(query: Promise<Result>): Promise<Result> {
-  return refuseOnFailure(withTimeout(query, STORE_QUERY_TIMEOUT_MS), { code: 'storeUnavailable' });
+  return awaitStoreCall(withTimeout(query, STORE_QUERY_TIMEOUT_MS));
 }
 
 export async function saveEntitlement(context: Context, answer: StoreEntitlement): Promise<void> {
@@ -20,6 +25,7 @@ export async function saveEntitlement(context: Context, answer: StoreEntitlement
     isPremium: answer.isPremium,
     productId: answer.productId,
     expiresAt: answer.isPremium ? answer.expiresAt : endedAt,
+    renewsAt: answer.renewsAt,
     lastVerifiedAt: now,
   };
   await db
