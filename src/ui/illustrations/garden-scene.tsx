@@ -38,7 +38,7 @@ export const GardenScene = memo(function GardenScene({
     <SceneCanvas height={height} viewBoxHeight={190}>
       {SKIES[scheme]}
       <Landscape />
-      <MascotFigure stage={stage} mood="happy" transform="translate(0 -45) scale(0.62)" />
+      <MascotFigure stage={stage} mood="happy" transform="translate(0 -42) scale(0.7)" />
     </SceneCanvas>
   );
 });

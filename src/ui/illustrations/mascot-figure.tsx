@@ -54,9 +54,9 @@ const FACES: Record<MascotMood, ReactElement> = {
   ),
   curious: (
     <>
-      <DotPair cx={102} cy={163} offset={14} rx={3.8} fill={artColors.ink} />
-      <Stroke d="M112 155q4-3 9 0" color={artColors.ink} width={2} />
-      <Ellipse cx={102} cy={174} rx={3} ry={3.4} fill={artColors.ink} />
+      <DotPair cx={103} cy={162} offset={14} rx={4.6} fill={artColors.ink} />
+      <DotPair cx={104.4} cy={160.6} offset={14} rx={1.5} fill={artColors.white} />
+      <Ellipse cx={103} cy={173} rx={3.2} ry={3} fill={artColors.ink} />
     </>
   ),
 };

@@ -15,7 +15,7 @@ const VIEW_BOX_HEIGHT = 404;
 const NIGHT_SKY = (
   <>
     <StarField top={-345} height={190} starCount={80} />
-    <Moon transform="translate(116 -290) scale(1.25)" />
+    <Moon transform="translate(122 -280) scale(1.3)" />
     <Sparkle cx={-62} cy={-318} r={5} fill={artColors.yellowLight} />
     <Sparkle cx={-142} cy={-222} r={4} fill={artColors.yellowLight} />
     <Sparkle cx={148} cy={-184} r={4} fill={artColors.yellowLight} />
@@ -45,7 +45,7 @@ export const WelcomeScene = memo(function WelcomeScene({
       <Circle cy={-202} r={92} fill={colors.innerHalo} />
       {scheme === 'dark' && NIGHT_SKY}
       <Cloud transform="translate(-380 -250) scale(1.3)" fill={colors.cloud} />
-      <Cloud transform="translate(-130 -301)" fill={colors.cloud} />
+      <Cloud transform="translate(-122 -296)" fill={colors.cloud} />
       <Cloud transform="translate(126 -253) scale(0.9)" fill={colors.cloud} />
       <Cloud transform="translate(350 -296) scale(1.2)" fill={colors.cloud} />
       <Landscape />

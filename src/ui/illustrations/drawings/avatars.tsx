@@ -78,13 +78,16 @@ export const AVATAR_DRAWINGS = {
     <>
       <Path
         d="M33 46C22 30 23 11 32 10s16 16 15 34ZM67 46c11-16 10-35 1-36S52 26 53 44Z"
-        fill={artColors.sandDark}
+        fill={artColors.tan}
       />
       <Path
         d="M37 41c-7-10-8-22-4-23s9 10 9 23ZM63 41c7-10 8-22 4-23s-9 10-9 23Z"
         fill={artColors.pinkDark}
       />
-      <Path d="M50 36c18 0 30 14 30 28S66 85 50 85 20 78 20 64s12-28 30-28Z" fill={artColors.fur} />
+      <Path
+        d="M50 36c18 0 30 14 30 28S66 85 50 85 20 78 20 64s12-28 30-28Z"
+        fill={artColors.sandDark}
+      />
       <Ellipse cx={50} cy={71} rx={13} ry={10.5} fill={artColors.cream} />
       <DotPair cx={50} cy={58} offset={13} rx={3.4} fill={artColors.ink} />
       <DotPair cx={50} cy={68} offset={21} rx={4.6} ry={3.2} fill={artColors.coralLight} />
@@ -95,8 +98,8 @@ export const AVATAR_DRAWINGS = {
   panda: (
     <>
       <DotPair cx={50} cy={30} offset={24} rx={12} fill={artColors.slate} />
-      <Ellipse cx={50} cy={55} rx={33} ry={29.5} fill={artColors.creamDark} />
-      <Ellipse cx={50} cy={54.5} rx={31} ry={27} fill={artColors.cream} />
+      <Ellipse cx={50} cy={55} rx={33} ry={29.5} fill={artColors.greyLight} />
+      <Ellipse cx={50} cy={54.2} rx={31} ry={27} fill={artColors.cream} />
       <Path
         d="M42 45c5 4 2 11-2 15s-10 3-12-2 7-18 14-13ZM58 45c-5 4-2 11 2 15s10 3 12-2-7-18-14-13Z"
         fill={artColors.slate}

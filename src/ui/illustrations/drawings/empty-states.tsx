@@ -26,6 +26,7 @@ export const EMPTY_STATE_DRAWINGS = {
       </G>
       <Pencil transform="translate(163 132) rotate(20) scale(0.95)" />
       <MascotFigure stage={2} mood="happy" transform="translate(64 166) scale(0.72)" />
+      <Sparkle cx={100} cy={44} r={6} />
     </>
   ),
   // A gift box.
@@ -45,30 +46,33 @@ export const EMPTY_STATE_DRAWINGS = {
       <Sparkle cx={70} cy={54} r={4.5} fill={artColors.lilac} />
     </>
   ),
-  // An open notebook with an empty chart.
+  // A notebook with an empty chart.
   noHistory: (
     <>
-      <G transform="translate(128 163) rotate(4)">
-        <Rect x={-37} y={-88} width={74} height={88} rx={8} fill={artColors.blueDark} />
-        <Rect x={-32} y={-83} width={64} height={76} rx={4} fill={artColors.white} />
-        <Stroke d="M-20-92v12M-7-92v12M7-92v12M20-92v12" color={artColors.slate} width={3} />
-        <Stroke d="M-22-64h44M-22-50h44M-22-36h44" color={artColors.creamDark} width={2} />
-        <Stroke d="M-23-18h46" color={artColors.grey} width={2.6} />
-        <Stroke d="M-19-24h5M14-24h5" color={artColors.green} width={5} />
-        <Stroke d="M-2.5-24h5" color={artColors.yellow} width={5} />
+      <G transform="translate(131 163) rotate(4)">
+        <Rect x={-35} y={-88} width={70} height={88} rx={8} fill={artColors.blueDark} />
+        <Rect x={-30} y={-83} width={60} height={76} rx={4} fill={artColors.white} />
+        <Stroke d="M-19-93v13M-6-93v13M6-93v13M19-93v13" color={artColors.grey} width={3.4} />
+        <Stroke
+          d="M-20-19v-17h10v17M-5-19v-30H5v30M10-19v-45h10v45"
+          color={artColors.creamDark}
+          width={2.4}
+        />
+        <Stroke d="M-23-18h46" color={artColors.green} width={3} />
       </G>
-      <MascotFigure stage={1} mood="happy" transform="translate(64 166) scale(0.76)" />
-      <Sparkle cx={52} cy={62} r={6} />
+      <MascotFigure stage={1} mood="happy" transform="translate(63 166) scale(0.74)" />
+      <Sparkle cx={62} cy={66} r={6} />
+      <Sparkle cx={92} cy={46} r={4} fill={artColors.lilac} />
     </>
   ),
   // A magnifying glass.
   noResults: (
     <>
-      <MascotFigure stage={3} mood="curious" transform="translate(68 166) scale(0.64)" />
-      <Stroke d="M149 136l13 23" color={artColors.brown} width={10} />
-      <Circle cx={134} cy={108} r={31} fill={artColors.blueDark} />
-      <Circle cx={134} cy={108} r={24} fill={artColors.blueLight} />
-      <Stroke d="M119 105a15 15 0 0 1 12-12" color={artColors.white} width={4} />
+      <MascotFigure stage={3} mood="curious" transform="translate(64 166) scale(0.64)" />
+      <Stroke d="M151 140l10 19" color={artColors.brown} width={10} />
+      <Circle cx={137} cy={113} r={31} fill={artColors.blueDark} />
+      <Circle cx={137} cy={113} r={24} fill={artColors.blueLight} />
+      <Stroke d="M122 110a15 15 0 0 1 12-12" color={artColors.white} width={4} />
       <Stroke d="M133 48c1-9 15-8 15 0 0 6-8 6-8 12" color={artColors.purple} width={3.6} />
       <Circle cx={140} cy={67.5} r={2.3} fill={artColors.purple} />
     </>
@@ -76,24 +80,25 @@ export const EMPTY_STATE_DRAWINGS = {
   // A calendar.
   noExceptions: (
     <>
-      <Rect x={32} y={88} width={78} height={77} rx={9} fill={artColors.creamDark} />
-      <Rect x={32} y={84} width={78} height={76} rx={9} fill={artColors.white} />
-      <Path d="M32 104V89a9 9 0 0 1 9-9h60a9 9 0 0 1 9 9v15Z" fill={artColors.coral} />
-      <Stroke d="M51 74v13M91 74v13" color={artColors.slate} width={4.4} />
+      <Rect x={29} y={88} width={78} height={77} rx={9} fill={artColors.creamDark} />
+      <Rect x={29} y={84} width={78} height={76} rx={9} fill={artColors.white} />
+      <Path d="M29 104V89a9 9 0 0 1 9-9h60a9 9 0 0 1 9 9v15Z" fill={artColors.coral} />
+      <Stroke d="M48 74v13M88 74v13" color={artColors.greyDark} width={4.4} />
       <Stroke
-        d="M45 117h2M61 117h2M77 117h2M93 117h2M45 132h2M61 132h2M93 132h2M45 147h2M61 147h2M77 147h2"
+        d="M43 117h2M59 117h2M75 117h2M91 117h2M43 132h2M59 132h2M91 132h2M43 147h2M59 147h2M75 147h2"
         color={artColors.creamDark}
         width={8}
       />
-      <Star transform="translate(78 132) scale(0.68)" fill={artColors.yellow} />
-      <MascotFigure stage={3} mood="happy" transform="translate(136 166) scale(0.62)" />
-      <Sparkle cx={70} cy={48} r={5} />
+      <Star transform="translate(76 132) scale(0.68)" fill={artColors.yellow} />
+      <MascotFigure stage={2} mood="happy" transform="translate(141 166) scale(0.68)" />
+      <Sparkle cx={70} cy={50} r={6} />
+      <Sparkle cx={108} cy={44} r={4} fill={artColors.lilac} />
     </>
   ),
   // An hourglass that has run out.
   noMinutes: (
     <>
-      <MascotFigure stage={2} mood="curious" transform="translate(68 166) scale(0.72)" />
+      <MascotFigure stage={2} mood="happy" transform="translate(68 166) scale(0.72)" />
       <RoundedPath
         d="M118 84h42c0 24-17 28-17 37s17 13 17 37h-42c0-24 17-28 17-37s-17-13-17-37Z"
         fill={artColors.blueLight}

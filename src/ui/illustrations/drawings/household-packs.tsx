@@ -56,7 +56,7 @@ export const HOUSEHOLD_PACK_DRAWINGS = {
   // A dog and its bowl.
   petCare: (
     <>
-      <Ellipse cx={50} cy={42} rx={25} ry={24} fill={artColors.sandDark} />
+      <Ellipse cx={50} cy={42} rx={25} ry={24} fill={artColors.tan} />
       <Path
         d="M34 20C20 16 10 34 12 48s16 8 18-4ZM66 20c14-4 24 14 22 28s-16 8-18-4Z"
         fill={artColors.brownDark}

@@ -17,8 +17,8 @@ export const IDLE_STATE_DRAWINGS = {
   // Sunglasses, the sun and a beach ball.
   nothingToday: (
     <>
-      <Sun transform="translate(150 60) scale(0.95)" />
-      <MascotFigure stage={3} mood="happy" transform="translate(84 167) scale(0.72)">
+      <Sun transform="translate(157 76) scale(0.95)" />
+      <MascotFigure stage={3} mood="happy" transform="translate(80 167) scale(0.72)">
         <RoundedPath
           d="M77 157h18v4c0 9-18 9-18 0ZM105 157h18v4c0 9-18 9-18 0Z"
           fill={artColors.ink}
@@ -46,31 +46,23 @@ export const IDLE_STATE_DRAWINGS = {
       <Cloud transform="translate(52 161) scale(0.55)" fill={artColors.purpleLight} />
     </>
   ),
-  // A blanket and a cup of tea.
+  // A picnic blanket and a cup of tea.
   restDay: (
     <>
-      <MascotFigure stage={3} mood="asleep" transform="translate(82 164) scale(0.72)">
-        <Path
-          d="M143 160c5 12 9 25 8 31q-1 7-10 7H78c20-14 52-14 59-38q3-5 6 0Z"
-          fill={artColors.blueDark}
-        />
-        <Path
-          d="M57 160c-5 12-9 25-8 31q1 7 10 7h70c-20-19-59-13-66-38q-3-5-6 0Z"
-          fill={artColors.blue}
-        />
-        <Stroke
-          d="M58 174c9 14 30 13 45 19M55 186q5 6 14 7"
-          color={artColors.blueLight}
-          width={2.6}
-        />
-      </MascotFigure>
-      <Stroke d="M154 142c13-2 13 15-1 14" color={artColors.coral} width={4.4} />
+      <RoundedPath d="M47 152h106l13 19H34Z" fill={artColors.blue} />
+      <Stroke
+        d="M42 158h116M37 166h126M66 151l-8 21M89 151l-3 21M111 151l3 21M134 151l8 21"
+        color={artColors.blueLight}
+        width={2}
+      />
+      <MascotFigure stage={3} mood="asleep" transform="translate(80 164) scale(0.72)" />
+      <Stroke d="M145 140c13-2 13 15-1 14" color={artColors.coral} width={4.4} />
       <Path
-        d="M127 138q0-3 3-3h23q3 0 3 3v16a12 12 0 0 1-12 12h-5a12 12 0 0 1-12-12Z"
+        d="M118 136q0-3 3-3h23q3 0 3 3v16a12 12 0 0 1-12 12h-5a12 12 0 0 1-12-12Z"
         fill={artColors.coral}
       />
-      <Heart transform="translate(141.5 150) scale(0.5)" fill={artColors.cream} />
-      <Stroke d="M137 128c-5-6 5-8 0-15M147 128c-5-6 5-8 0-15" color={artColors.grey} width={2.6} />
+      <Heart transform="translate(132.5 148) scale(0.5)" fill={artColors.cream} />
+      <Stroke d="M128 126c-5-6 5-8 0-15M138 126c-5-6 5-8 0-15" color={artColors.grey} width={2.6} />
     </>
   ),
 };

@@ -8,18 +8,18 @@ export const ROUTINE_PACK_DRAWINGS = {
   // The sun and a toothbrush in a cup.
   morningRoutine: (
     <>
-      <Sun transform="translate(38 38) scale(1.3)" />
-      <G transform="translate(70 56) rotate(12)">
-        <Rect x={-11} y={-34} width={10} height={16} rx={3} fill={artColors.white} />
-        <Stroke d="M-10-29h7M-10-23h7" color={artColors.blueLight} width={1.6} />
+      <Sun transform="translate(31 34) scale(1.08)" />
+      <G transform="translate(71 54) rotate(12)">
+        <Rect x={-12} y={-34} width={11} height={17} rx={3} fill={artColors.blueLight} />
+        <Stroke d="M-10-28.5h7M-10-22.5h7" color={artColors.white} width={1.6} />
         <Stroke d="M0-33V10" color={artColors.coral} width={5} />
       </G>
-      <Path d="M48 56h36l-3 28a7 7 0 0 1-7 6H58a7 7 0 0 1-7-6Z" fill={artColors.blue} />
-      <Rect x={45} y={52} width={42} height={8} rx={4} fill={artColors.blueDark} />
-      <DotPair cx={66} cy={71} offset={7} rx={2} fill={artColors.ink} />
-      <Stroke d="M62.5 76q3.5 3.5 7 0" color={artColors.ink} width={1.8} />
-      <Circle cx={34} cy={83} r={5} fill={artColors.blue} />
-      <Circle cx={22} cy={78} r={3} fill={artColors.blue} />
+      <Path d="M46 56h38l-3 28a7 7 0 0 1-7 6H56a7 7 0 0 1-7-6Z" fill={artColors.blue} />
+      <Rect x={43} y={52} width={44} height={8} rx={4} fill={artColors.blueDark} />
+      <DotPair cx={65} cy={71} offset={7} rx={2} fill={artColors.ink} />
+      <Stroke d="M61.5 76q3.5 3.5 7 0" color={artColors.ink} width={1.8} />
+      <Circle cx={33} cy={84} r={6} fill={artColors.blue} />
+      <Circle cx={20} cy={76} r={3.5} fill={artColors.blue} />
     </>
   ),
   // A bed under the moon.

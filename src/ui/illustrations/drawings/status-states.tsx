@@ -22,7 +22,9 @@ export const STATUS_STATE_DRAWINGS = {
   // A clock.
   pending: (
     <>
-      <MascotFigure stage={2} mood="curious" transform="translate(64 166) scale(0.72)" />
+      <MascotFigure stage={2} mood="happy" transform="translate(64 166) scale(0.72)" />
+      <Sparkle cx={104} cy={52} r={6} />
+      <Sparkle cx={136} cy={58} r={4} fill={artColors.lilac} />
       <Stroke d="M118 152l-6 11M150 152l6 11M134 94v-6" color={artColors.blueDark} width={5} />
       <RoundedPath
         d="M106 100a12 12 0 0 1 17-13ZM162 100a12 12 0 0 0-17-13Z"
@@ -41,36 +43,37 @@ export const STATUS_STATE_DRAWINGS = {
   // A cloud with no signal.
   offline: (
     <>
-      <Cloud transform="translate(130 72) scale(1.4)" fill={artColors.blue} />
-      <Stroke d="M117 72q13-11 26 0M123 78.500q7-6 14 0" color={artColors.white} width={3} />
-      <Circle cx={130} cy={85} r={2.4} fill={artColors.white} />
-      <Stroke d="M119 62l23 25" color={artColors.blue} width={7} />
-      <Stroke d="M119 62l23 25" color={artColors.white} width={3} />
-      <Cloud transform="translate(150 124) scale(0.6)" fill={artColors.blueLight} />
-      <Cloud transform="translate(48 62) scale(0.5)" fill={artColors.blueLight} />
-      <MascotFigure stage={2} mood="curious" transform="translate(76 167) scale(0.72)" />
+      <Path
+        d="M112 98a17 17 0 0 1-3-33.7 24 24 0 0 1 46-4A19 19 0 0 1 155 98Z"
+        fill={artColors.blue}
+      />
+      <Stroke d="M118 71q15-13 30 0M125 78.5q8-7 16 0" color={artColors.white} width={3.4} />
+      <Circle cx={133} cy={86} r={2.8} fill={artColors.white} />
+      <Stroke d="M120 59l26 29" color={artColors.blue} width={8} />
+      <Stroke d="M120 59l26 29" color={artColors.white} width={3.4} />
+      <Cloud transform="translate(146 128) scale(0.65)" fill={artColors.blueLight} />
+      <MascotFigure stage={2} mood="curious" transform="translate(72 167) scale(0.76)" />
     </>
   ),
   // An umbrella that keeps off the rain.
   error: (
     <>
-      <Cloud transform="translate(140 48) scale(0.85)" fill={artColors.grey} />
+      <Cloud transform="translate(146 44) scale(0.7)" fill={artColors.grey} />
       <Stroke
-        d="M148 70l-2 6M164 70l-2 6M160 90l-2 6M174 98l-2 6M156 114l-2 6M166 128l-2 6M149 138l-2 6"
+        d="M146 64l-2 6M162 64l-2 6M154 86l-2 6M173 92l-2 6M150 112l-2 6M166 118l-2 6M154 138l-2 6"
         color={artColors.blue}
         width={3}
       />
-      <Ellipse cx={148} cy={165} rx={14} ry={3} fill={artColors.blue} />
-      <G transform="translate(90 86) rotate(10)">
-        <Stroke d="M0-42v4" color={artColors.brown} width={3.4} />
+      <Ellipse cx={146} cy={165} rx={14} ry={3} fill={artColors.blue} />
+      <G transform="translate(82 74) rotate(16)">
+        <Stroke d="M0-41V86c0 9-12 9-12 0" color={artColors.brown} width={3.4} />
         <Path
-          d="M-52 0C-50-24-26-38 0-38S50-24 52 0q-16-10-32 0Q0-10-20 0q-16-10-32 0Z"
+          d="M-52 0C-50-24-26-36 0-36S50-24 52 0q-16-10-32 0Q0-10-20 0q-16-10-32 0Z"
           fill={artColors.coral}
         />
-        <Path d="M0-38C12-30 19-16 20 0Q0-10-20 0-19-16-12-30 0-38Z" fill={artColors.cream} />
-        <Stroke d="M0-4v68" color={artColors.brown} width={3.4} />
+        <Path d="M0-36C12-30 19-16 20 0Q0-10-20 0-19-16-12-30 0-36Z" fill={artColors.cream} />
       </G>
-      <MascotFigure stage={1} mood="happy" transform="translate(84 167) scale(0.72)" />
+      <MascotFigure stage={1} mood="happy" transform="translate(101 167) scale(0.68)" />
     </>
   ),
   // A signpost.
@@ -94,7 +97,7 @@ export const STATUS_STATE_DRAWINGS = {
       <RoundedPath d="M44 122l-3-27 20-2 3 29Z" fill={artColors.blue} />
       <RoundedPath d="M62 122l3-37 28 3-3 34Z" fill={artColors.white} />
       <Stroke d="M71 95l15 1.500M70 103l15 1.5" color={artColors.creamDark} width={2.8} />
-      <Rect x={36} y={116} width={68} height={50} rx={5} fill={artColors.sandDark} />
+      <Rect x={36} y={116} width={68} height={50} rx={5} fill={artColors.tan} />
       <RoundedPath d="M37 116h66l7 13H30Z" fill={artColors.brown} />
       <Rect x={55} y={138} width={30} height={19} rx={4} fill={artColors.cream} />
       <Heart transform="translate(70 147.5) scale(0.5)" fill={artColors.coral} />

@@ -1,33 +1,33 @@
-import { Circle, Ellipse, G, Rect } from 'react-native-svg';
+import { Circle, Ellipse, Rect } from 'react-native-svg';
 
 import { MascotFigure } from '../mascot-figure';
 import { artColors } from '../palette';
-import { Coin, RoundedPath, Sparkle, Star, Stroke } from '../shapes';
+import { Coin, DotPair, RoundedPath, Sparkle, Star, Stroke } from '../shapes';
 
 /** Pictures for celebrations, in a 200 × 200 view box. */
 export const SUCCESS_STATE_DRAWINGS = {
   // Bunting and a medal.
   allDone: (
     <>
-      <RoundedPath d="M38 37l16 6-13 13ZM121 49l17-2-6 17Z" fill={artColors.coral} />
-      <RoundedPath d="M62 46l17 3-11 15ZM146 43l16-6-3 19Z" fill={artColors.yellow} />
-      <RoundedPath d="M91 50h18l-9 16Z" fill={artColors.blue} />
-      <Stroke d="M30 31q70 35 140 0" color={artColors.brown} width={2} />
+      <RoundedPath d="M47 23l15 5-12 13ZM116 32l16-2-6 16Z" fill={artColors.coral} />
+      <RoundedPath d="M68 30l16 2-10 14ZM138 28l15-5-3 18Z" fill={artColors.yellow} />
+      <RoundedPath d="M92 33h16l-8 15Z" fill={artColors.blue} />
+      <Stroke d="M43 19q57 25 114 0" color={artColors.brown} width={2} />
       <MascotFigure
-        stage={2}
+        stage={3}
         mood="cheering"
-        transform="translate(84 167) rotate(-4) scale(0.66)"
+        transform="translate(76 167) rotate(-4) scale(0.65)"
       />
       <RoundedPath
-        d="M132 136l-6 26 8-3 5 6 4-27ZM152 136l6 26-8-3-5 6-4-27Z"
+        d="M134 138l-6 26 8-3 5 6 4-27ZM154 138l6 26-8-3-5 6-4-27Z"
         fill={artColors.coral}
       />
-      <Circle cx={142} cy={122} r={21} fill={artColors.yellowDark} />
-      <Circle cx={142} cy={122} r={17} fill={artColors.yellow} />
-      <Star transform="translate(142 122.5) scale(0.95)" fill={artColors.white} />
-      <Sparkle cx={38} cy={112} r={6} />
-      <Sparkle cx={168} cy={86} r={4.5} fill={artColors.lilac} />
-      <Sparkle cx={52} cy={86} r={3.5} fill={artColors.lilac} />
+      <Circle cx={144} cy={124} r={21} fill={artColors.yellowDark} />
+      <Circle cx={144} cy={124} r={17} fill={artColors.yellow} />
+      <Star transform="translate(144 124.5) scale(0.95)" fill={artColors.white} />
+      <Sparkle cx={28} cy={124} r={5} />
+      <Sparkle cx={164} cy={84} r={5} fill={artColors.lilac} />
+      <Sparkle cx={136} cy={70} r={3.5} />
     </>
   ),
   // A paper plane.
@@ -43,7 +43,7 @@ export const SUCCESS_STATE_DRAWINGS = {
         color={artColors.blue}
         width={2.4}
       />
-      <RoundedPath d="M130 88l3 18 13-13 26-39Z" fill={artColors.blueDark} />
+      <RoundedPath d="M130 86l3 20 13-14-6-9Z" fill={artColors.blueDark} />
       <RoundedPath d="M112 78l61-25-12 48-23-10 26-28-35 23Z" fill={artColors.blue} />
       <Sparkle cx={160} cy={132} r={6} />
       <Sparkle cx={120} cy={44} r={4.5} />
@@ -72,21 +72,21 @@ export const SUCCESS_STATE_DRAWINGS = {
       <Sparkle cx={96} cy={34} r={4} fill={artColors.lilac} />
     </>
   ),
-  // A crown above the mascot in flower.
+  // The mascot in flower, wearing a crown.
   premium: (
     <>
-      <MascotFigure stage={4} mood="cheering" transform="translate(100 168) scale(0.64)" />
-      <G transform="translate(100 36) rotate(-6)">
-        <RoundedPath d="M-18 10-22-11-10-2 0-16 10-2 22-11 18 10Z" fill={artColors.yellow} />
-        <Stroke d="M-18 11h36" color={artColors.yellowDark} width={5} />
-        <Circle cy={1} r={3.4} fill={artColors.coral} />
-      </G>
-      <Sparkle cx={40} cy={108} r={8} />
-      <Sparkle cx={160} cy={116} r={6} />
-      <Sparkle cx={52} cy={58} r={4.5} fill={artColors.lilac} />
-      <Sparkle cx={150} cy={54} r={5.5} fill={artColors.lilac} />
-      <Sparkle cx={50} cy={140} r={3.5} fill={artColors.lilac} />
-      <Sparkle cx={148} cy={146} r={3.5} />
+      <MascotFigure stage={4} mood="cheering" transform="translate(100 168) scale(0.78)">
+        <RoundedPath d="M61 134 55 106l24 13 21-22 21 22 24-13-6 28Z" fill={artColors.yellow} />
+        <Rect x={56} y={127} width={88} height={18} rx={8} fill={artColors.yellowDark} />
+        <DotPair cx={100} cy={136} offset={24} rx={4} fill={artColors.blue} />
+        <Circle cx={100} cy={136} r={5.5} fill={artColors.coral} />
+      </MascotFigure>
+      <Sparkle cx={34} cy={108} r={8} />
+      <Sparkle cx={166} cy={118} r={6} />
+      <Sparkle cx={64} cy={36} r={4.5} fill={artColors.lilac} />
+      <Sparkle cx={172} cy={84} r={4} fill={artColors.lilac} />
+      <Sparkle cx={48} cy={142} r={3.5} fill={artColors.lilac} />
+      <Sparkle cx={134} cy={30} r={4} />
     </>
   ),
 };
