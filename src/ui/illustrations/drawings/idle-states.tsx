@@ -49,9 +49,9 @@ export const IDLE_STATE_DRAWINGS = {
   // A picnic blanket and a cup of tea.
   restDay: (
     <>
-      <RoundedPath d="M47 152h106l13 19H34Z" fill={artColors.blue} />
+      <RoundedPath d="M50 152h100l9 18H41Z" fill={artColors.blue} />
       <Stroke
-        d="M42 158h116M37 166h126M66 151l-8 21M89 151l-3 21M111 151l3 21M134 151l8 21"
+        d="M46 158h108M42 165h116M68 151l-6 20M89 151l-2 20M111 151l2 20M132 151l6 20"
         color={artColors.blueLight}
         width={2}
       />

@@ -71,7 +71,7 @@ export const STATUS_STATE_DRAWINGS = {
           d="M-52 0C-50-24-26-36 0-36S50-24 52 0q-16-10-32 0Q0-10-20 0q-16-10-32 0Z"
           fill={artColors.coral}
         />
-        <Path d="M0-36C12-30 19-16 20 0Q0-10-20 0-19-16-12-30 0-36Z" fill={artColors.cream} />
+        <Path d="M0-36C12-30 19-16 20 0Q0-10-20 0C-19-16-12-30 0-36Z" fill={artColors.cream} />
       </G>
       <MascotFigure stage={1} mood="happy" transform="translate(101 167) scale(0.68)" />
     </>

@@ -43,7 +43,7 @@ export const SUCCESS_STATE_DRAWINGS = {
         color={artColors.blue}
         width={2.4}
       />
-      <RoundedPath d="M130 86l3 20 13-14-6-9Z" fill={artColors.blueDark} />
+      <RoundedPath d="M130 86l3 20 13-14 18-30Z" fill={artColors.blueDark} />
       <RoundedPath d="M112 78l61-25-12 48-23-10 26-28-35 23Z" fill={artColors.blue} />
       <Sparkle cx={160} cy={132} r={6} />
       <Sparkle cx={120} cy={44} r={4.5} />
