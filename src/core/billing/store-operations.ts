@@ -114,8 +114,11 @@ async function getStoredExpiresAt({ entitlement }: Context): Promise<number | nu
 export async function refreshEntitlement(core: Core): Promise<void> {
   const previousExpiresAt = await core.runQuery(getStoredExpiresAt);
   const answer = await awaitStoreQuery(core.services.billing.getEntitlement()).catch(() => null);
-  // A slow answer must not overwrite a purchase that was stored during the query.
-  if (answer && (await core.runQuery(getStoredExpiresAt)) === previousExpiresAt) {
+  if (answer === null) {
+    return;
+  }
+  // A slow answer must not revoke a purchase that was stored during the query.
+  if (answer.isPremium || (await core.runQuery(getStoredExpiresAt)) === previousExpiresAt) {
     await applyStoreAnswer(core, answer);
   }
 }
