@@ -1,8 +1,8 @@
 import type { Clock } from '@/core/services/clock';
 import type { KeyValueStorage } from '@/core/services/key-value-storage';
+import { MS_PER_MIN } from '@/core/time/duration';
 
 const OFFSET_KEY = 'clockOffsetMs';
-const MS_PER_MINUTE = 60_000;
 
 /** A clock that runs at a stored offset from the device's clock. */
 export interface DevClock extends Clock {
@@ -26,6 +26,6 @@ export function createDevClock(deviceClock: Clock, storage: KeyValueStorage): De
       offsetMs = Number((await storage.getItem(OFFSET_KEY)) ?? 0);
     },
     setTime: (targetAt) => saveOffset(targetAt - deviceClock.getTime()),
-    advanceTime: (minutes) => saveOffset(offsetMs + minutes * MS_PER_MINUTE),
+    advanceTime: (minutes) => saveOffset(offsetMs + minutes * MS_PER_MIN),
   };
 }

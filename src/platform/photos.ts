@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 
+import { photoFileNameSchema } from '@/core/reports/report-schema';
 import type { PhotoService } from '@/core/services/photos';
 
 import { crypto } from './crypto';
@@ -7,14 +8,9 @@ import { deleteIfExists, ensureDirectory, getDirectory } from './directories';
 import { getPendingImageUri, pickImage } from './image-picker';
 import { encodePhoto } from './photo-encoding';
 
-const FILE_NAME_PATTERN = /^[\w-]+\.\w+$/;
-
 function getPhotoFile(fileName: string): File {
   // A restored backup supplies file names, which must not address another directory.
-  if (!FILE_NAME_PATTERN.test(fileName)) {
-    throw new RangeError(`fileName must match ${FILE_NAME_PATTERN.source}, received ${fileName}`);
-  }
-  return new File(getDirectory('photos'), fileName);
+  return new File(getDirectory('photos'), photoFileNameSchema.parse(fileName));
 }
 
 // The picker's copies keep their EXIF metadata, which can include a GPS position.
