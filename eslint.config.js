@@ -41,7 +41,10 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    settings: {
+      'import/internal-regex': '^@(dev|test)?/',
+      'import/resolver': { typescript: { project: './tsconfig.json' } },
+    },
     rules: {
       'import/order': [
         'error',

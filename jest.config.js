@@ -4,10 +4,11 @@ const moduleNameMapper = {
   '^@test/(.*)$': '<rootDir>/test/$1',
 };
 
-// These packages publish JSX, Flow or ES modules.
+// These packages publish JSX, Flow, worklets or ES modules.
 const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@?react-native',
+  '@gorhom/bottom-sheet',
   '@shopify/flash-list',
   'phosphor-react-native',
   'standard-navigation',
@@ -18,7 +19,11 @@ function createScreenProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
-    moduleNameMapper,
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // The entry that Metro uses. The worklets of the CommonJS build capture all of React Native.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/setup-screens.ts'],
     transformIgnorePatterns: [

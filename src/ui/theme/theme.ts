@@ -27,6 +27,24 @@ export function buildTheme(name: ThemeName, scheme: ColorScheme): Theme {
   };
 }
 
+export type TintName = ColourName | 'primary' | 'danger' | 'neutral' | 'onSummary';
+
+/** Returns a background and the foreground that is legible on it. */
+export function getTint({ colors, tints }: Theme, name: TintName): Tint {
+  switch (name) {
+    case 'primary':
+      return { background: colors.primaryTint, foreground: colors.primary };
+    case 'danger':
+      return { background: colors.dangerTint, foreground: colors.danger };
+    case 'neutral':
+      return { background: colors.muted, foreground: colors.textSecondary };
+    case 'onSummary':
+      return { background: colors.summaryOverlay, foreground: colors.onSummary };
+    default:
+      return tints[name];
+  }
+}
+
 export const ThemeContext = createContext<Theme>(buildTheme('forest', 'light'));
 
 export function useTheme(): Theme {

@@ -1,0 +1,47 @@
+import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { ListCard } from '@/ui/components/card';
+import { ListRow } from '@/ui/components/list-row';
+import { EnterView } from '@/ui/motion/enter-view';
+import { Touchable } from '@/ui/motion/touchable';
+import { useTheme } from '@/ui/theme/theme';
+import { spacing } from '@/ui/theme/tokens';
+
+interface DisclosureProps {
+  title: string;
+  /** States the hidden fields' values in one line. */
+  summary: string;
+  /** Keeps the fields visible, so that their error is seen. */
+  hasError?: boolean;
+  children: ReactNode;
+}
+
+/** Folds away the fields that most families leave at their defaults. */
+export function Disclosure({
+  title,
+  summary,
+  hasError = false,
+  children,
+}: DisclosureProps): ReactElement {
+  const { colors } = useTheme();
+  const [isToggledOpen, setIsToggledOpen] = useState(false);
+  const isOpen = isToggledOpen || hasError;
+  const caret = (
+    <View style={isOpen && { transform: [{ rotate: '180deg' }] }}>
+      <CaretDownIcon size={18} weight="bold" color={colors.textSecondary} />
+    </View>
+  );
+
+  return (
+    <>
+      <ListCard>
+        <Touchable aria-expanded={isOpen} onPress={() => setIsToggledOpen(!isOpen)}>
+          <ListRow title={title} caption={summary} accessory={caret} />
+        </Touchable>
+      </ListCard>
+      {isOpen && <EnterView style={{ gap: spacing.md }}>{children}</EnterView>}
+    </>
+  );
+}

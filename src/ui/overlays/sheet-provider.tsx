@@ -1,0 +1,26 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { createContext, type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { View } from 'react-native';
+
+/** Counts a sheet as open until the returned function is called. */
+export const RegisterSheetContext = createContext<(() => () => void) | null>(null);
+
+/** Hosts the sheets, and hides the screens behind an open one from screen readers. */
+export function SheetProvider({ children }: { children: ReactNode }): ReactElement {
+  const [openSheetCount, setOpenSheetCount] = useState(0);
+  const registerSheet = useCallback(() => {
+    setOpenSheetCount((count) => count + 1);
+    return () => setOpenSheetCount((count) => count - 1);
+  }, []);
+
+  return (
+    <RegisterSheetContext value={registerSheet}>
+      <BottomSheetModalProvider>
+        {/* Without `collapsable`, a change of `aria-hidden` would move every screen to a new native parent. */}
+        <View collapsable={false} aria-hidden={openSheetCount > 0} style={{ flex: 1 }}>
+          {children}
+        </View>
+      </BottomSheetModalProvider>
+    </RegisterSheetContext>
+  );
+}

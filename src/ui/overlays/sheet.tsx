@@ -1,0 +1,152 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useRef } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/ui/components/icon-button';
+import { Text } from '@/ui/components/text';
+import { useBottomInset } from '@/ui/layout/dimensions';
+import { Column, Row } from '@/ui/layout/stacks';
+import { useBackButton } from '@/ui/navigation/use-back-button';
+import { createStyles } from '@/ui/theme/theme';
+import { radius, sizes, spacing } from '@/ui/theme/tokens';
+
+import { RegisterSheetContext } from './sheet-provider';
+
+export const IsInSheetContext = createContext(false);
+
+// The library's own backdrop, background and handle announce themselves as "Bottom Sheet".
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[props.style, styles.backdrop]}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
+export interface SheetProps {
+  title: string;
+  caption?: string;
+  leading?: ReactNode;
+  /** Must unmount the sheet. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. Its children render at the app's root, where
+ * the contexts of the screen and its navigator are not available.
+ */
+export function Sheet({ title, caption, leading, onClose, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const registerSheet = use(RegisterSheetContext);
+  const { width } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  useBackButton(onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    return () => Keyboard.dismiss();
+  }, []);
+  useEffect(() => registerSheet?.(), [registerSheet]);
+
+  function handleDismiss(): void {
+    // An unmounted sheet reports the end of its closing animation, when another may be open.
+    if (modalRef.current) {
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      // A horizontal drag belongs to a slider in the sheet.
+      activeOffsetY={[-spacing.xs, spacing.xs]}
+      failOffsetX={[-spacing.xs, spacing.xs]}
+      topInset={top + spacing.sm}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      style={{ marginHorizontal: Math.max(0, (width - sizes.contentMaxWidth) / 2) }}
+    >
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+      >
+        <View
+          role="dialog"
+          aria-label={title}
+          style={[styles.content, { paddingBottom: bottomInset + spacing.xxs }]}
+        >
+          <Row gap="sm">
+            {leading}
+            <Column fill>
+              <Text variant="heading" role="heading">
+                {title}
+              </Text>
+              {caption !== undefined && (
+                <Text variant="caption" color="textSecondary">
+                  {caption}
+                </Text>
+              )}
+            </Column>
+            <IconButton icon={XIcon} label="Close" onPress={onClose} />
+          </Row>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.page,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginVertical: 10,
+    borderRadius: radius.pill,
+    backgroundColor: colors.hairline,
+  },
+  content: { gap: spacing.md, paddingHorizontal: sizes.pageGutter },
+}));
