@@ -3,6 +3,7 @@ CREATE TABLE `Entitlement` (
 	`isPremium` integer NOT NULL,
 	`productId` text,
 	`expiresAt` integer,
+	`renewsAt` integer,
 	`lastVerifiedAt` integer NOT NULL,
 	`queriedExpiresAt` integer
 );

@@ -1,5 +1,5 @@
-import { balances, entitlements } from './database/schema';
 import type { Db } from './database/database';
+import { balances, entitlements } from './database/schema';
 import { type Entitlement, getPlan, type Plan } from './plans/plan';
 import type { Services } from './services';
 import { type Day, getLaterDay, getLocalDay } from './time/day';

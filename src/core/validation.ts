@@ -49,3 +49,8 @@ export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): O
   }
   return result.data;
 }
+
+/** Returns the message with which `parseInput` would refuse `input`, so a screen can show it first. */
+export function findInputError(schema: z.ZodType, input: unknown): string | undefined {
+  return schema.safeParse(input).error?.issues[0]?.message;
+}

@@ -1,11 +1,26 @@
 import type { Core } from '@/core/core';
 import { verifyPin } from '@/core/pin/verify-secret';
 import { RefusalError } from '@/core/refusal';
+import type { Services } from '@/core/services';
 
 export const ERASE_CONFIRMATION = 'ERASE';
 
 export function isEraseConfirmed(confirmation: string): boolean {
   return confirmation.trim().toUpperCase() === ERASE_CONFIRMATION;
+}
+
+async function eraseDeviceData({
+  notifications,
+  photos,
+  files,
+  keyValueStorage,
+}: Services): Promise<void> {
+  await Promise.all([
+    notifications.cancelAll(),
+    photos.deleteAllPhotos(),
+    files.deleteExports(),
+    keyValueStorage.clear(),
+  ]);
 }
 
 /** Removes the database, photos, exports, flags and notifications. */
@@ -20,14 +35,13 @@ export async function eraseAllData(
     });
   }
   await core.runQuery(verifyPin, input.pin);
-
-  // The database goes first: if the app is killed after it, the next launch removes the orphaned files.
+  // The database goes first: if the app is killed after it, the next launch removes the files.
   await core.eraseDatabase();
-  const { notifications, photos, files, keyValueStorage } = core.services;
-  await Promise.all([
-    notifications.cancelAll(),
-    photos.deleteAllPhotos(),
-    files.deleteExports(),
-    keyValueStorage.clear(),
-  ]);
+  await eraseDeviceData(core.services);
+}
+
+/** Removes the same data when the database cannot be opened, and so has no PIN to check. */
+export async function eraseStoredData(services: Services): Promise<void> {
+  await services.sqlStorage.deleteDatabase();
+  await eraseDeviceData(services);
 }

@@ -4,6 +4,7 @@ import type { Context } from '@/core/context';
 import { familySpaces } from '@/core/database/schema';
 import { isThemeAvailable, type Plan } from '@/core/plans/plan';
 import { requireFound } from '@/core/refusal';
+import type { Locale } from '@/core/services/device-info';
 import type { Day } from '@/core/time/day';
 
 import { DEFAULT_THEME_NAME, type ThemeName } from './appearance';
@@ -24,7 +25,9 @@ export interface AppStatus {
   /** The family's theme, or the default one while the plan does not include it. */
   themeName: ThemeName;
   today: Day;
+  deviceDay: Day;
   timeZone: string;
+  locale: Locale;
 }
 
 export async function findFamily({ db }: Context): Promise<Family | undefined> {
@@ -37,9 +40,10 @@ export async function requireFamily(context: Context): Promise<Family> {
 }
 
 export async function getAppStatus(context: Context): Promise<AppStatus> {
-  const { plan, today, timeZone } = context;
+  const { services, plan, today, deviceDay, timeZone } = context;
   const family = (await findFamily(context)) ?? null;
   const themeName =
     family && isThemeAvailable(plan, family.theme) ? family.theme : DEFAULT_THEME_NAME;
-  return { family, plan, themeName, today, timeZone };
+  const locale = services.deviceInfo.getLocale();
+  return { family, plan, themeName, today, deviceDay, timeZone, locale };
 }

@@ -22,8 +22,9 @@ export const settingsSchema = z.object({
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const newFamilySchema = z.object({
-  name: settingsSchema.shape.name,
+export const familyNameSchema = settingsSchema.pick({ name: true });
+
+export const newFamilySchema = familyNameSchema.extend({
   credentials: credentialsSchema,
   profile: profileSchema,
 });

@@ -5,6 +5,7 @@ import { calculateFitMin, type DayRules } from '@/core/rules/rule-set';
 
 import { type Balance, getAvailableMinutes, getBalance } from './balances';
 import type { Bucket, BucketMinutes } from './ledger-entry';
+import type { AdjustmentInput } from './transfer-schema';
 
 export interface TransferLimits {
   balance: Balance;
@@ -17,6 +18,14 @@ export interface BalanceChange {
   source?: Bucket;
   target?: Bucket;
   minutes: number;
+}
+
+export function getAdjustmentChange({
+  direction,
+  bucket,
+  minutes,
+}: Pick<AdjustmentInput, 'direction' | 'bucket' | 'minutes'>): BalanceChange {
+  return direction === 'add' ? { target: bucket, minutes } : { source: bucket, minutes };
 }
 
 export async function getTransferLimits(
@@ -32,7 +41,10 @@ export async function getTransferLimits(
 }
 
 /** Returns why `change` is not possible, naming the lower limit when it exceeds both. */
-export function findTransferRefusal(limits: TransferLimits, change: BalanceChange): Refusal | null {
+export function findTransferRefusal(
+  limits: TransferLimits,
+  change: BalanceChange,
+): Extract<Refusal, { code: 'insufficientMinutes' | 'exceedsMaxAvailable' }> | null {
   const { source, target, minutes } = change;
   const fitMin =
     target === 'today' ? calculateFitMin(limits.balance.todayMin, limits.rules) : Infinity;

@@ -5,7 +5,12 @@ import { parseInput } from '@/core/validation';
 
 import { buildTransfer, TRANSFER_BUCKETS } from './ledger-entry';
 import { listEffectiveEntries, reverseEntries } from './reverse-entries';
-import { type BalanceChange, findTransferRefusal, getTransferLimits } from './transfer-limits';
+import {
+  type BalanceChange,
+  findTransferRefusal,
+  getAdjustmentChange,
+  getTransferLimits,
+} from './transfer-limits';
 import {
   type AdjustmentInput,
   adjustmentSchema,
@@ -43,11 +48,10 @@ export async function adjustMinutes(
   input: AdjustmentInput,
 ): Promise<void> {
   const { direction, ...adjustment } = parseInput(adjustmentSchema, input);
-  const isAddition = direction === 'add';
-  const buckets = isAddition ? { target: adjustment.bucket } : { source: adjustment.bucket };
-  await requirePossibleChange(context, { ...adjustment, ...buckets });
+  const change = getAdjustmentChange({ ...adjustment, direction });
+  await requirePossibleChange(context, { ...adjustment, ...change });
 
-  const minutes = isAddition ? adjustment.minutes : -adjustment.minutes;
+  const minutes = direction === 'add' ? adjustment.minutes : -adjustment.minutes;
   await writeLedger(context, [{ ...adjustment, type: 'adjust', minutes }]);
 }
 

@@ -77,3 +77,8 @@ export async function getMemberTasks(context: Context, profileId: string): Promi
     ),
   };
 }
+
+/** A task that may be repeated is done once the member has sent it once. */
+export function isStillToDo({ status, ownReports }: TaskProgress): boolean {
+  return status === 'retry' || (status === 'available' && ownReports.length === 0);
+}

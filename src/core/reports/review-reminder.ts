@@ -8,7 +8,7 @@ export async function syncReviewReminder(
   notifications: NotificationService,
   hour: number | null,
 ): Promise<void> {
-  if (hour === null || (await notifications.getPermission()) !== 'granted') {
+  if (hour === null) {
     return notifications.cancel(REMINDER_ID);
   }
   const request = notifications.schedule({

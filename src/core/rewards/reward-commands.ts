@@ -8,17 +8,18 @@ import { requireUsableProfile } from '@/core/profiles/profile-queries';
 import { RefusalError } from '@/core/refusal';
 import { parseInput } from '@/core/validation';
 
+import { isCustomAfterSave } from './reward';
 import { getMemberRewards, listRewards } from './reward-queries';
 import { type RewardInput, rewardSchema } from './reward-schema';
 
-/** Updates the reward with `input.id`, or creates it. Renaming a bundled idea makes it custom. */
+/** Updates the reward with `input.id`, or creates it. */
 export async function saveReward(context: CommandContext, input: RewardInput): Promise<void> {
   const { db, plan, now } = context;
   const { id, ...fields } = parseInput(rewardSchema, input);
   const allRewards = await listRewards(context);
   const storedReward = allRewards.find((reward) => reward.id === id);
 
-  const isCustom = !storedReward || storedReward.isCustom || storedReward.name !== fields.name;
+  const isCustom = isCustomAfterSave(storedReward, fields.name);
   if (isCustom && exceedsCustomLimit(plan, 'customRewards', allRewards, id)) {
     requirePremium(plan, 'customRewards');
   }

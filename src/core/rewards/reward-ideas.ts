@@ -22,7 +22,10 @@ export function isIdeaAdded(idea: RewardIdea, familyRewards: Reward[]): boolean 
 }
 
 /** Copies the ideas with `ideaKeys` that the family does not have, and returns their count. */
-export async function addRewardIdeas(context: CommandContext, ideaKeys: string[]): Promise<number> {
+export async function addRewardIdeas(
+  context: CommandContext,
+  { ideaKeys, assignedProfileIds }: { ideaKeys: string[]; assignedProfileIds: string[] },
+): Promise<number> {
   const familyRewards = await listRewards(context);
   const newIdeas = REWARD_IDEAS.filter(
     (idea) => ideaKeys.includes(idea.key) && !isIdeaAdded(idea, familyRewards),
@@ -30,7 +33,7 @@ export async function addRewardIdeas(context: CommandContext, ideaKeys: string[]
   const rows = newIdeas.map(({ key, ...fields }) => ({
     ...fields,
     id: context.services.crypto.createUuid(),
-    assignedProfileIds: [],
+    assignedProfileIds,
     isCustom: false,
     ideaKey: key,
     createdAt: context.now,

@@ -11,7 +11,10 @@ import { countDaysBetween } from '@/core/time/day';
 // A flight west can put the device one day behind, which the next morning corrects.
 const MIN_CORRECTABLE_DAY_COUNT = 2;
 
-export function isDeviceDateBehind({ deviceDay, today }: Context): boolean {
+export function isDeviceDateBehind({
+  deviceDay,
+  today,
+}: Pick<Context, 'deviceDay' | 'today'>): boolean {
   return countDaysBetween(deviceDay, today) >= MIN_CORRECTABLE_DAY_COUNT;
 }
 

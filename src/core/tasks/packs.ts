@@ -27,6 +27,12 @@ export type PackId = keyof typeof packsById;
 export type PackTask = z.infer<typeof packTaskSchema>;
 export type Pack = z.infer<typeof packSchema> & { id: PackId };
 
+export interface PackImport {
+  packId: PackId;
+  taskKeys: string[];
+  assignedProfileIds: string[];
+}
+
 export const PACKS: Pack[] = Object.entries(packsById).map(([id, pack]) => ({
   ...packSchema.parse(pack),
   id: id as PackId,
@@ -39,8 +45,7 @@ export function isImported(packTask: PackTask, familyTasks: Task[]): boolean {
 /** Copies the pack's tasks with `taskKeys` that the family does not have, and returns their count. */
 export async function importPack(
   context: CommandContext,
-  packId: PackId,
-  taskKeys: string[],
+  { packId, taskKeys, assignedProfileIds }: PackImport,
 ): Promise<number> {
   const pack = requireFound(PACKS.find(({ id }) => id === packId));
   const familyTasks = await listTasks(context);
@@ -49,7 +54,7 @@ export async function importPack(
     .map(({ key, ...fields }) => ({
       ...fields,
       id: context.services.crypto.createUuid(),
-      assignedProfileIds: [],
+      assignedProfileIds,
       isShared: false,
       isCustom: false,
       packId,

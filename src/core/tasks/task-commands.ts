@@ -6,17 +6,18 @@ import { exceedsCustomLimit } from '@/core/plans/custom-items';
 import { requirePremium } from '@/core/plans/plan';
 import { parseInput } from '@/core/validation';
 
+import { isCustomAfterSave } from './task';
 import { listTasks } from './task-queries';
 import { type TaskInput, taskSchema } from './task-schema';
 
-/** Updates the task with `input.id`, or creates it. Renaming a pack's task makes it custom. */
+/** Updates the task with `input.id`, or creates it. */
 export async function saveTask(context: CommandContext, input: TaskInput): Promise<void> {
   const { db, plan, now } = context;
   const { id, ...fields } = parseInput(taskSchema, input);
   const allTasks = await listTasks(context);
   const storedTask = allTasks.find((task) => task.id === id);
 
-  const isCustom = !storedTask || storedTask.isCustom || storedTask.title !== fields.title;
+  const isCustom = isCustomAfterSave(storedTask, fields.title);
   if (isCustom && exceedsCustomLimit(plan, 'customTasks', allTasks, id)) {
     requirePremium(plan, 'customTasks');
   }

@@ -1,4 +1,6 @@
-import type { CommandContext } from '@/core/context';
+import type { CommandContext, Context } from '@/core/context';
+import { addDays } from '@/core/time/day';
+import { getDayStart } from '@/core/time/day-start';
 import { MS_PER_HOUR, MS_PER_MIN } from '@/core/time/duration';
 
 import { updateSession } from './refund-session';
@@ -6,6 +8,7 @@ import { syncTimerNotifications } from './timer-notifications';
 import { listCurrentSessions } from './timer-queries';
 import { getSessionEndAt, type TimerSession } from './timer-session';
 
+const CHECKPOINT_INTERVAL_MS = MS_PER_MIN;
 const ENDED_SCREEN_TIMEOUT_MS = MS_PER_HOUR;
 const DELIVERY_TOLERANCE_MS = MS_PER_MIN;
 
@@ -19,6 +22,17 @@ export async function checkpointTimers(context: CommandContext): Promise<void> {
     const dismissed = hasEndedBefore(session, context.now - ENDED_SCREEN_TIMEOUT_MS);
     await updateSession(context, { ...session, dismissed });
   }
+}
+
+/** Returns the next midnight, or while a session runs its end or the next minute if that is sooner. */
+export function getNextCheckpointAt(
+  sessions: TimerSession[],
+  { now, today, timeZone }: Pick<Context, 'now' | 'today' | 'timeZone'>,
+): number {
+  const sessionInstants = sessions
+    .filter((session) => session.state === 'running')
+    .map((session) => Math.min(getSessionEndAt(session), now + CHECKPOINT_INTERVAL_MS));
+  return Math.min(getDayStart(addDays(today, 1), timeZone), ...sessionInstants);
 }
 
 /** Schedules the notifications again, because a clock change or a reboot can shift or drop them. */

@@ -45,6 +45,8 @@ export const entitlements = sqliteTable('Entitlement', {
   isPremium: integer({ mode: 'boolean' }).notNull(),
   productId: text(),
   expiresAt: integer(),
+  /** The next billing date, when the store gives one. `expiresAt` can be later. */
+  renewsAt: integer(),
   lastVerifiedAt: integer().notNull(),
   /** The `expiresAt` that a rollover has already asked the store about. */
   queriedExpiresAt: integer(),

@@ -1,0 +1,59 @@
+import { and, eq, gt, max, sum } from 'drizzle-orm';
+
+import type { Context } from '@/core/context';
+import { ledgerEntries, streaks } from '@/core/database/schema';
+import type { Day } from '@/core/time/day';
+
+interface Visit {
+  lastRolloverDay: Day;
+  lastSequence: number;
+  streakDayCount: number;
+}
+
+export interface MemberNews {
+  isFirstVisitToday: boolean;
+  /** The minutes that parents have approved since the last visit. */
+  earnedMin: number;
+  previousStreakDayCount: number;
+}
+
+async function sumEarnedMin(
+  { db, today }: Context,
+  profileId: string,
+  lastVisit: Visit | null,
+): Promise<number> {
+  // Without a visit, as after a restore, only today's entries are news.
+  const isNew = lastVisit
+    ? gt(ledgerEntries.sequence, lastVisit.lastSequence)
+    : eq(ledgerEntries.day, today);
+  const [row] = await db
+    .select({ earnedMin: sum(ledgerEntries.minutes).mapWith(Number) })
+    .from(ledgerEntries)
+    .where(and(isNew, eq(ledgerEntries.profileId, profileId), eq(ledgerEntries.type, 'earn')));
+  return row?.earnedMin ?? 0;
+}
+
+/** Returns what happened since the member last opened their screens, and marks it as seen. */
+export async function recordMemberVisit(context: Context, profileId: string): Promise<MemberNews> {
+  const { db, services, today } = context;
+  const storageKey = `visit.${profileId}`;
+  const json = await services.keyValueStorage.getItem(storageKey);
+  const lastVisit = json ? (JSON.parse(json) as Visit) : null;
+
+  const [ledger] = await db
+    .select({ lastSequence: max(ledgerEntries.sequence) })
+    .from(ledgerEntries);
+  const [streak] = await db.select().from(streaks).where(eq(streaks.profileId, profileId));
+  const visit: Visit = {
+    lastRolloverDay: today,
+    lastSequence: ledger?.lastSequence ?? 0,
+    streakDayCount: streak?.current ?? 0,
+  };
+  await services.keyValueStorage.setItem(storageKey, JSON.stringify(visit));
+
+  return {
+    isFirstVisitToday: lastVisit?.lastRolloverDay !== today,
+    earnedMin: await sumEarnedMin(context, profileId, lastVisit),
+    previousStreakDayCount: lastVisit?.streakDayCount ?? visit.streakDayCount,
+  };
+}

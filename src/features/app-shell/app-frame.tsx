@@ -1,0 +1,49 @@
+import { type ReactElement, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { useAppStatus } from '@/state/app-status';
+import { useParentMode } from '@/state/parent-mode';
+import { TypingListenerContext } from '@/ui/forms/input';
+import { FeedbackProvider } from '@/ui/overlays/feedback';
+import { SheetProvider } from '@/ui/overlays/sheet-provider';
+
+import { AppTheme } from './app-theme';
+import { BackgroundTasks } from './background-tasks';
+import { RootNavigator } from './root-navigator';
+
+export function AppFrame(): ReactElement {
+  const { themeName, family } = useAppStatus();
+  const { recordInput } = useParentMode();
+  const isFirstScreenRendered = useDeferredValue(true, false);
+
+  /** Sees every touch, in sheets too, without taking it. */
+  function observeTouch(): boolean {
+    recordInput();
+    return false;
+  }
+
+  return (
+    <AppTheme themeName={themeName} colorScheme={family?.colorScheme}>
+      <GestureHandlerRootView>
+        <KeyboardProvider>
+          <View style={styles.root} onStartShouldSetResponderCapture={observeTouch}>
+            <TypingListenerContext value={recordInput}>
+              <FeedbackProvider>
+                <SheetProvider>
+                  <RootNavigator />
+                </SheetProvider>
+              </FeedbackProvider>
+            </TypingListenerContext>
+          </View>
+        </KeyboardProvider>
+      </GestureHandlerRootView>
+      {isFirstScreenRendered && <BackgroundTasks />}
+    </AppTheme>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,72 @@
+import { useRef, useState } from 'react';
+
+import { getRefusal } from '@/core/refusal';
+import { reportCrash } from '@/core/telemetry/crash-report';
+import { useServices } from '@/state/services';
+import { useFeedback } from '@/ui/overlays/feedback';
+
+import { describeError } from './error-messages';
+import { openPaywall } from './open-paywall';
+
+export interface Action<Args extends unknown[] = []> {
+  run: (...args: Args) => void;
+  isPending: boolean;
+}
+
+interface ActionOptions {
+  /** Shows the failure in the form instead of in a toast. */
+  onError?: (message: string) => void;
+}
+
+/**
+ * Turns an async function into an event handler. It ignores taps while it runs, opens the Paywall
+ * at a plan limit, and shows any other failure in the family's words.
+ */
+export function useAction<Args extends unknown[]>(
+  task: (...args: Args) => Promise<unknown>,
+  { onError }: ActionOptions = {},
+): Action<Args> {
+  const services = useServices();
+  const { showError } = useFeedback();
+  const [isPending, setIsPending] = useState(false);
+  // A second tap can arrive before the state has rendered.
+  const isRunningRef = useRef(false);
+
+  function handleError(error: unknown): void {
+    const refusal = getRefusal(error);
+    if (!refusal) {
+      reportCrash(services, error);
+    }
+    if (refusal?.code === 'premiumRequired') {
+      openPaywall(refusal.feature);
+    } else if (refusal?.code !== 'alreadyHandled') {
+      (onError ?? showError)(describeError(error));
+    }
+  }
+
+  function run(...args: Args): void {
+    if (isRunningRef.current) {
+      return;
+    }
+    isRunningRef.current = true;
+    setIsPending(true);
+    void task(...args)
+      .catch(handleError)
+      .finally(() => {
+        isRunningRef.current = false;
+        setIsPending(false);
+      });
+  }
+
+  return { run, isPending };
+}
+
+/** Returns a function that shows a success toast whose Undo button runs `undo`. */
+export function useUndoToast(): (text: string, undo: () => Promise<unknown>) => void {
+  const { showSuccess } = useFeedback();
+  const undoAction = useAction(async (undo: () => Promise<unknown>) => {
+    await undo();
+    showSuccess('Undone');
+  });
+  return (text, undo) => showSuccess(text, { label: 'Undo', onPress: () => undoAction.run(undo) });
+}

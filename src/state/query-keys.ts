@@ -1,0 +1,32 @@
+/** Every cached read. A command invalidates all of them, so a name only has to be unique. */
+export type QueryName =
+  | 'appStatus'
+  | 'profiles'
+  | 'profileSummaries'
+  | 'yesterdaySummary'
+  | 'restDays'
+  | 'lockout'
+  | 'setupProgress'
+  | 'tasks'
+  | 'taskProgress'
+  | 'memberTasks'
+  | 'report'
+  | 'reportForm'
+  | 'reviewQueue'
+  | 'photoUri'
+  | 'photoUsage'
+  | 'rewards'
+  | 'memberRewards'
+  | 'ruleBook'
+  | 'missingAllowances'
+  | 'transferLimits'
+  | 'history'
+  | 'recentActivity'
+  | 'insights'
+  | 'alertStatus'
+  | 'products'
+  | 'subscription';
+
+export function getQueryKey(name: QueryName, ...args: unknown[]): unknown[] {
+  return [name, ...args];
+}
