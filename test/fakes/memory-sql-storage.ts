@@ -1,31 +1,44 @@
-import initSqlJs from 'sql.js';
+import initSqlJs, { type Database } from 'sql.js';
 
 import type { SqlConnection, SqlStorage, SqlValue } from '@/core/services/sql';
 
 const sqlite = initSqlJs();
 
-/** Real SQLite, compiled to WebAssembly. `bytes` stands for the file between connections. */
+/**
+ * Real SQLite, compiled to WebAssembly. All connections share one database, so that a test can
+ * read what the running app has written.
+ */
 export class MemorySqlStorage implements SqlStorage {
-  bytes: Uint8Array | null = null;
   /** Runs before each statement. A test throws from it to inject a failure. */
   onExecute: ((sql: string) => void) | null = null;
+  private database: Database | null = null;
+
+  /** Replaces the database with the content of a database file. */
+  async importFile(bytes: Uint8Array) {
+    await this.deleteDatabase();
+    this.database = new (await sqlite).Database(Uint8Array.from(bytes));
+  }
 
   async openConnection(): Promise<SqlConnection> {
-    const database = new (await sqlite).Database(this.bytes?.slice());
+    await this.getDatabase();
     return {
       execute: async (sql, params = []) => {
         this.onExecute?.(sql);
-        const [result] = database.exec(sql, params);
+        const [result] = (await this.getDatabase()).exec(sql, params);
         return (result?.values ?? []) as SqlValue[][];
       },
-      close: async () => {
-        this.bytes = database.export();
-        database.close();
-      },
+      close: async () => undefined,
     };
   }
 
   async deleteDatabase() {
-    this.bytes = null;
+    this.database?.close();
+    this.database = null;
+  }
+
+  private async getDatabase() {
+    const { Database } = await sqlite;
+    this.database ??= new Database();
+    return this.database;
   }
 }

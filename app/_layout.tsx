@@ -1,0 +1,2 @@
+export { RootLayout as default } from '@/features/app-shell/root-layout';
+export { CrashScreen as ErrorBoundary } from '@/features/app-shell/crash-screen';

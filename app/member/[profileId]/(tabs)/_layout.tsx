@@ -1,0 +1,1 @@
+export { MemberTabsLayout as default } from '@/features/app-shell/member-layouts';

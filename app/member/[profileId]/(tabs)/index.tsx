@@ -1,0 +1,1 @@
+export { MemberHomeScreen as default } from '@/features/member-home/member-home-screen';

@@ -1,0 +1,1 @@
+export { MemberRewardsScreen as default } from '@/features/rewards/member-rewards-screen';

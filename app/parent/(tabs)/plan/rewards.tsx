@@ -1,0 +1,1 @@
+export { RewardListScreen as default } from '@/features/rewards/reward-list-screen';

@@ -1,0 +1,3 @@
+export { ParentLayout as default } from '@/features/app-shell/parent-layouts';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,1 @@
+export { LogTaskScreen as default } from '@/features/log-task/log-task-screen';

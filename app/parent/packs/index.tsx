@@ -1,0 +1,1 @@
+export { PackBrowserScreen as default } from '@/features/tasks/pack-browser-screen';

@@ -1,0 +1,1 @@
+export { RewardIdeasScreen as default } from '@/features/rewards/reward-ideas-screen';

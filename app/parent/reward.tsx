@@ -1,0 +1,1 @@
+export { RewardEditorScreen as default } from '@/features/rewards/reward-editor-screen';

@@ -1,0 +1,114 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { BUCKET_LABELS } from '@/core/format/bucket-labels';
+import { BUCKETS } from '@/core/ledger/ledger-entry';
+import { getAdjustmentChange, type TransferLimits } from '@/core/ledger/transfer-limits';
+import {
+  type AdjustmentInput,
+  adjustmentSchema,
+  REASON_MAX_LENGTH,
+  TRANSFER_MIN_RANGE,
+} from '@/core/ledger/transfer-schema';
+import { adjustMinutes, undoTransfer } from '@/core/ledger/transfers';
+import { useAction, useUndoToast } from '@/features/common/use-action';
+import { useCore } from '@/state/core';
+import { useUuid } from '@/state/services';
+import { Button } from '@/ui/components/button';
+import { Chip } from '@/ui/forms/chip';
+import { FormTextField } from '@/ui/forms/form-fields';
+import { Stepper } from '@/ui/forms/stepper';
+import { Row } from '@/ui/layout/stacks';
+
+import { ChangeNotice, findChangeProblem } from './change-notice';
+
+const DIRECTIONS = {
+  add: { verb: 'Add', pastVerb: 'Added', preposition: 'to' },
+  remove: { verb: 'Remove', pastVerb: 'Removed', preposition: 'from' },
+};
+
+export function AdjustmentForm({
+  limits,
+  onDone,
+}: {
+  limits: TransferLimits;
+  onDone: () => void;
+}): ReactElement {
+  const { runCommand } = useCore();
+  const showUndoToast = useUndoToast();
+  const { control, handleSubmit, setValue } = useForm<AdjustmentInput>({
+    defaultValues: {
+      refId: useUuid(),
+      profileId: limits.balance.profileId,
+      direction: 'add',
+      bucket: 'bank',
+      minutes: 10,
+      reason: '',
+    },
+    resolver: zodResolver(adjustmentSchema),
+  });
+  const [direction, bucket, minutes] = useWatch({
+    control,
+    name: ['direction', 'bucket', 'minutes'],
+  });
+  const { verb, pastVerb, preposition } = DIRECTIONS[direction];
+  const change = getAdjustmentChange({ direction, bucket, minutes });
+  const description = `${minutes} min ${preposition} ${BUCKET_LABELS[bucket].toLowerCase()}`;
+  const setMinutes = (value: number): void => setValue('minutes', value);
+
+  const adjustAction = useAction(async (adjustment: AdjustmentInput) => {
+    await runCommand(adjustMinutes, adjustment);
+    onDone();
+    showUndoToast(`${pastVerb} ${description}`, () => runCommand(undoTransfer, adjustment.refId));
+  });
+
+  return (
+    <>
+      <Row wrap gap="xs" justify="center">
+        {adjustmentSchema.shape.direction.options.map((value) => (
+          <Chip
+            key={value}
+            role="radio"
+            label={DIRECTIONS[value].verb}
+            isSelected={value === direction}
+            onPress={() => setValue('direction', value)}
+          />
+        ))}
+      </Row>
+      <Stepper
+        label="Minutes"
+        variant="large"
+        unit="min"
+        value={minutes}
+        onChange={setMinutes}
+        range={TRANSFER_MIN_RANGE}
+        step={5}
+      />
+      <Row wrap gap="xs" justify="center">
+        {BUCKETS.map((value) => (
+          <Chip
+            key={value}
+            role="radio"
+            label={`${BUCKET_LABELS[value]} · ${limits.balance[`${value}Min`]}`}
+            isSelected={value === bucket}
+            onPress={() => setValue('bucket', value)}
+          />
+        ))}
+      </Row>
+      <FormTextField
+        control={control}
+        name="reason"
+        label="Reason"
+        placeholder="Helped Grandma"
+        characterLimit={REASON_MAX_LENGTH}
+      />
+      <ChangeNotice limits={limits} change={change} onChangeMinutes={setMinutes} />
+      <Button
+        label={minutes > 0 ? `${verb} ${description}` : verb}
+        disabled={findChangeProblem(limits, change) !== null}
+        onPress={() => void handleSubmit((adjustment) => adjustAction.run(adjustment))()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+
+import {
+  type BalanceChange,
+  findTransferRefusal,
+  type TransferLimits,
+} from '@/core/ledger/transfer-limits';
+import { transferSchema } from '@/core/ledger/transfer-schema';
+import { calculateCarryOver } from '@/core/rollover/calculate-rollover';
+import { findInputError } from '@/core/validation';
+import { describeRefusal } from '@/features/common/error-messages';
+import { Banner } from '@/ui/components/banner';
+
+interface ChangeProblem {
+  message: string;
+  /** The largest amount that is possible instead, or 0. */
+  possibleMin: number;
+}
+
+export function findChangeProblem(
+  limits: TransferLimits,
+  change: BalanceChange,
+): ChangeProblem | null {
+  const inputError = findInputError(transferSchema.shape.minutes, change.minutes);
+  if (inputError !== undefined) {
+    return { message: inputError, possibleMin: 0 };
+  }
+  const refusal = findTransferRefusal(limits, change);
+  return (
+    refusal && {
+      message: describeRefusal(refusal),
+      possibleMin: refusal.code === 'exceedsMaxAvailable' ? refusal.fitMin : refusal.availableMin,
+    }
+  );
+}
+
+/** Returns how many of the minutes that `change` adds to today would expire at midnight. */
+function calculateExpiringMin({ balance, rules }: TransferLimits, change: BalanceChange): number {
+  const { expiredMin } = calculateCarryOver(balance.todayMin + change.minutes, rules);
+  return change.target === 'today' ? Math.min(change.minutes, expiredMin) : 0;
+}
+
+interface ChangeNoticeProps {
+  limits: TransferLimits;
+  change: BalanceChange;
+  onChangeMinutes: (minutes: number) => void;
+}
+
+/** Says before the tap why a change cannot succeed, or that its minutes would expire tonight. */
+export function ChangeNotice({
+  limits,
+  change,
+  onChangeMinutes,
+}: ChangeNoticeProps): ReactElement | null {
+  const problem = findChangeProblem(limits, change);
+  if (problem) {
+    const { message, possibleMin } = problem;
+    const action = { label: `Use ${possibleMin}`, onPress: () => onChangeMinutes(possibleMin) };
+    return <Banner tone="error" message={message} action={possibleMin > 0 ? action : undefined} />;
+  }
+
+  const expiringMin = calculateExpiringMin(limits, change);
+  return expiringMin > 0 ? (
+    <Banner tone="warning" message={`${expiringMin} min of these expire tonight if unused.`} />
+  ) : null;
+}

@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMedium';
+import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
+import { type ReactElement, useState } from 'react';
+
+import { formatList, joinCaption } from '@/core/format/phrases';
+import type { TaskProgress } from '@/core/reports/member-tasks';
+import { getFullValueMin, type Report } from '@/core/reports/report';
+import { WithdrawSheet } from '@/features/common/withdraw-sheet';
+import { useAppStatus, useDateFormatter } from '@/state/app-status';
+import { useMember, useUsableProfiles } from '@/state/profiles';
+import { ActionLabel } from '@/ui/components/action-label';
+import { ButtonRow, ListRow } from '@/ui/components/list-row';
+import { PictureTile } from '@/ui/components/picture-tile';
+import { Tag } from '@/ui/components/tag';
+
+/** A report that waits for a parent, or that a parent asked for again. */
+export function OpenReportRow({ report }: { report: Report }): ReactElement {
+  const { today } = useAppStatus();
+  const { formatRelativeDay } = useDateFormatter();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = (): void => setIsSheetOpen(false);
+  const dayName = report.day !== today && formatRelativeDay(report.day, 'medium');
+  const rowProps = { leading: <PictureTile name={report.icon} size={48} />, title: report.title };
+
+  if (report.status === 'retry') {
+    return (
+      <ButtonRow
+        {...rowProps}
+        caption={joinCaption(dayName, `“${report.parentComment}”`)}
+        trailing={<ActionLabel label="Try again" icon={ArrowCounterClockwiseIcon} />}
+        onPress={() =>
+          router.navigate(
+            `/member/${report.profileId}/report?taskId=${report.taskId}&reportId=${report.id}`,
+          )
+        }
+      />
+    );
+  }
+  return (
+    <>
+      <ButtonRow
+        {...rowProps}
+        caption={joinCaption(dayName, `+${getFullValueMin(report)} min`)}
+        trailing={<Tag label="Waiting" icon={HourglassMediumIcon} tint="yellow" />}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <WithdrawSheet report={report} onWithdrawn={closeSheet} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
+
+export function ReviewedReportRow({ report }: { report: Report }): ReactElement {
+  const outcome =
+    report.status === 'approved'
+      ? 'Approved'
+      : `${report.awardedMin} of ${getFullValueMin(report)} min`;
+
+  return (
+    <ListRow
+      leading={<PictureTile name={report.icon} size={48} />}
+      title={report.title}
+      caption={joinCaption(outcome, report.parentComment && `“${report.parentComment}”`)}
+      trailing={
+        report.awardedMin ? (
+          <Tag label={`+${report.awardedMin} min`} icon={CheckIcon} />
+        ) : (
+          <Tag label="Next time" tint="neutral" />
+        )
+      }
+    />
+  );
+}
+
+export function AvailableTaskRow({ progress }: { progress: TaskProgress }): ReactElement {
+  const { profile } = useMember();
+  const { task, countedReports } = progress;
+
+  return (
+    <ButtonRow
+      leading={<PictureTile name={task.icon} size={48} />}
+      title={task.title}
+      caption={joinCaption(
+        task.countable ? `+${task.valueMin} min each` : `+${task.valueMin} min`,
+        countedReports.length > 0 && `${task.dailyLimit - countedReports.length} more today`,
+      )}
+      trailing={<ActionLabel label="I did it" />}
+      onPress={() => router.navigate(`/member/${profile.id}/report?taskId=${task.id}`)}
+    />
+  );
+}
+
+export function ClaimedTaskRow({ progress }: { progress: TaskProgress }): ReactElement {
+  const { task, countedReports } = progress;
+  const names = useUsableProfiles()
+    .filter(({ id }) => countedReports.some((report) => report.profileId === id))
+    .map(({ name }) => name);
+
+  return (
+    <ListRow
+      leading={<PictureTile name={task.icon} size={48} />}
+      title={task.title}
+      caption={`${formatList(names) || 'Someone else'} did this today`}
+      trailing={<Tag label="Done" icon={UsersIcon} tint="neutral" />}
+    />
+  );
+}

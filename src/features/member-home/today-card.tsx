@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
+import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { formatCountdown } from '@/core/format/quantities';
+import { isActiveSession, type TimerSession } from '@/core/timer/timer-session';
+import { describeStreak, getMascotStage } from '@/features/common/streak-display';
+import { useMember } from '@/state/profiles';
+import { useRemainingSec } from '@/state/timer';
+import { Button } from '@/ui/components/button';
+import { Minutes } from '@/ui/components/minutes';
+import { SummaryCard } from '@/ui/components/summary-card';
+import { Text } from '@/ui/components/text';
+import { Mascot } from '@/ui/illustrations/mascot';
+import { Column, Row } from '@/ui/layout/stacks';
+import { createStyles } from '@/ui/theme/theme';
+import { radius, spacing } from '@/ui/theme/tokens';
+
+function ActiveTimerButton({
+  session,
+  onPress,
+}: {
+  session: TimerSession;
+  onPress: () => void;
+}): ReactElement {
+  const countdown = formatCountdown(useRemainingSec(session));
+  const label = `${session.state === 'paused' ? 'Paused' : 'Timer on'} · ${countdown} left`;
+  return (
+    <Button label={label} icon={TimerIcon} iconWeight="fill" variant="accent" onPress={onPress} />
+  );
+}
+
+function TimerAction(): ReactElement {
+  const { profile, balance, timerSession } = useMember();
+  const openTimer = (): void => router.navigate(`/member/${profile.id}/timer`);
+
+  if (timerSession && isActiveSession(timerSession)) {
+    return <ActiveTimerButton session={timerSession} onPress={openTimer} />;
+  }
+  if (balance.todayMin === 0) {
+    return (
+      <Text color="onSummary">
+        {balance.bankMin > 0
+          ? 'Ask a parent to move minutes from your bank.'
+          : 'Finish a task to earn some minutes.'}
+      </Text>
+    );
+  }
+  return (
+    <Button
+      label="Start timer"
+      icon={PlayIcon}
+      iconWeight="fill"
+      variant="accent"
+      onPress={openTimer}
+    />
+  );
+}
+
+export function TodayCard(): ReactElement {
+  const styles = useStyles();
+  const { balance, streak } = useMember();
+
+  return (
+    <SummaryCard style={styles.card}>
+      <View style={styles.halo} />
+      <Row gap="xs">
+        <Column
+          fill
+          accessible
+          role="group"
+          aria-label={`Screen time today, ${balance.todayMin} min`}
+        >
+          <Text color="onSummarySecondary">Screen time today</Text>
+          <Minutes value={balance.todayMin} variant="hero" color="onSummary" />
+        </Column>
+        <Column align="center" style={styles.streak}>
+          <Mascot stage={getMascotStage(streak.current)} size={100} />
+          <Text variant="tag" color="onSummary" align="center">
+            {describeStreak(streak.current)}
+          </Text>
+        </Column>
+      </Row>
+      <TimerAction />
+    </SummaryCard>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { paddingTop: spacing.xs },
+  halo: {
+    position: 'absolute',
+    top: -44,
+    right: -34,
+    width: 200,
+    height: 200,
+    borderRadius: radius.pill,
+    backgroundColor: colors.summaryOverlay,
+  },
+  streak: { width: 100, marginRight: -spacing.xxs },
+}));

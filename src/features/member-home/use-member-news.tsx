@@ -1,0 +1,57 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+
+import { type MemberNews, recordMemberVisit } from '@/core/profiles/member-news';
+import { getMascotStage } from '@/features/common/streak-display';
+import { useCore } from '@/state/core';
+import { useMember } from '@/state/profiles';
+import { runDetached } from '@/state/run-detached';
+import { Minutes } from '@/ui/components/minutes';
+import { Illustration } from '@/ui/illustrations/illustration';
+import { Mascot } from '@/ui/illustrations/mascot';
+import { Column } from '@/ui/layout/stacks';
+import { useCountUp } from '@/ui/motion/use-count-up';
+import { useFeedback } from '@/ui/overlays/feedback';
+
+function EarnedMinutes({ earnedMin }: { earnedMin: number }): ReactElement {
+  return <Minutes value={`+${useCountUp(earnedMin, 0)}`} variant="amount" color="primary" />;
+}
+
+/** Celebrates the minutes that were approved since the member's last visit, and returns the news. */
+export function useMemberNews(): MemberNews | null {
+  const { services, runQuery } = useCore();
+  const { profile, streak } = useMember();
+  const { showCelebration } = useFeedback();
+  const [news, setNews] = useState<MemberNews | null>(null);
+
+  const handleNews = useEffectEvent((loadedNews: MemberNews) => {
+    setNews(loadedNews);
+    if (loadedNews.earnedMin <= 0) {
+      return;
+    }
+    const stage = getMascotStage(streak.current);
+    const hasGrown = stage > getMascotStage(loadedNews.previousStreakDayCount);
+    showCelebration({
+      picture: (
+        <Column align="center" gap="xs">
+          {hasGrown ? (
+            <Mascot stage={stage} mood="cheering" size={150} />
+          ) : (
+            <Illustration name="minutesArrived" size={150} />
+          )}
+          <EarnedMinutes earnedMin={loadedNews.earnedMin} />
+        </Column>
+      ),
+      title: 'Minutes for you!',
+      text: hasGrown ? 'And look, your plant has grown.' : 'A parent said yes. Well done.',
+    });
+  });
+
+  useEffect(() => {
+    runDetached(
+      services,
+      runQuery(recordMemberVisit, profile.id).then((loadedNews) => handleNews(loadedNews)),
+    );
+  }, [services, runQuery, profile.id]);
+
+  return news;
+}

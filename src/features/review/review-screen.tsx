@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { type ReactElement, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { updateSettings } from '@/core/family/family-commands';
+import { formatCount } from '@/core/format/quantities';
+import { countPendingReviews } from '@/core/reports/review-queue';
+import { LockButton } from '@/features/common/lock-button';
+import { QueryView } from '@/features/common/query-view';
+import { useAction } from '@/features/common/use-action';
+import { useFamily } from '@/state/app-status';
+import { useCore } from '@/state/core';
+import { usePendingReviewCount, useReviewQueue } from '@/state/reports';
+import { Banner } from '@/ui/components/banner';
+import { ListCard } from '@/ui/components/card';
+import { EmptyState } from '@/ui/components/empty-state';
+import { SwitchRow } from '@/ui/forms/switch-row';
+import { TabScreen } from '@/ui/layout/tab-screen';
+
+import { ReviewList } from './review-list';
+
+function StraightToTodaySwitch(): ReactElement {
+  const { runCommand } = useCore();
+  const family = useFamily();
+  const changeAction = useAction((straightToToday: boolean) =>
+    runCommand(updateSettings, { straightToToday }),
+  );
+
+  return (
+    <ListCard>
+      <SwitchRow
+        title="Straight to today"
+        caption="Approved minutes can be used at once, as far as they fit"
+        value={family.straightToToday}
+        onChange={changeAction.run}
+      />
+    </ListCard>
+  );
+}
+
+function ReadOnlyNotice({ itemCount }: { itemCount: number }): ReactElement {
+  return (
+    <Banner
+      icon={LockSimpleIcon}
+      title={`${formatCount(itemCount, 'item')} from read-only profiles`}
+      message="They are kept, and return here when those profiles do."
+      action={{ label: 'See profiles', onPress: () => router.navigate('/parent/profiles') }}
+    />
+  );
+}
+
+function describeWaiting(pendingCount: number | undefined): string {
+  if (pendingCount === undefined) {
+    return 'Tasks and rewards';
+  }
+  return pendingCount === 0 ? 'Nothing waiting' : `${pendingCount} waiting`;
+}
+
+export function ReviewScreen(): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const queueQuery = useReviewQueue();
+  const pendingCount = usePendingReviewCount();
+
+  return (
+    <TabScreen
+      overline={describeWaiting(pendingCount)}
+      title="Review"
+      actions={<LockButton />}
+      scrollRef={scrollRef}
+    >
+      <QueryView query={queueQuery}>
+        {(queue) => (
+          <>
+            {countPendingReviews(queue) > 0 ? (
+              <ReviewList queue={queue} onOpenItem={() => scrollRef.current?.scrollTo({ y: 0 })} />
+            ) : (
+              <EmptyState
+                illustration="caughtUp"
+                title="All caught up"
+                message="Finished tasks and reward requests will appear here."
+                action={{
+                  label: 'See today’s activity',
+                  onPress: () => router.navigate('/parent/history'),
+                }}
+              />
+            )}
+            {queue.reports.length > 0 && <StraightToTodaySwitch />}
+            {queue.readOnlyCount > 0 && <ReadOnlyNotice itemCount={queue.readOnlyCount} />}
+          </>
+        )}
+      </QueryView>
+    </TabScreen>
+  );
+}

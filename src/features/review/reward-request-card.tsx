@@ -1,0 +1,51 @@
+import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
+import type { ReactElement } from 'react';
+
+import type { PendingRewardRequest } from '@/core/reports/review-queue';
+import { declineReward, giveReward, undoRewardDecision } from '@/core/rewards/reward-requests';
+import { useAction, useUndoToast } from '@/features/common/use-action';
+import { useCore } from '@/state/core';
+import { Button } from '@/ui/components/button';
+import { Card } from '@/ui/components/card';
+import { PictureTile } from '@/ui/components/picture-tile';
+import { Text } from '@/ui/components/text';
+import { Column } from '@/ui/layout/stacks';
+
+import { CardHeader } from './card-header';
+
+export function RewardRequestCard({ request }: { request: PendingRewardRequest }): ReactElement {
+  const { runCommand } = useCore();
+  const showUndoToast = useUndoToast();
+  const decideAction = useAction(async (decide: typeof giveReward, message: string) => {
+    await runCommand(decide, request.id);
+    showUndoToast(message, () => runCommand(undoRewardDecision, request.id));
+  });
+
+  return (
+    <Card>
+      <CardHeader
+        profile={request.profile}
+        title={request.name}
+        day={request.day}
+        sentAt={request.at}
+        accessory={<PictureTile name={request.icon} />}
+      />
+      <Text color="textSecondary">{`${request.profile.name} has set aside ${request.costMin} min for this reward. Giving it spends them; declining returns them to the bank.`}</Text>
+      <Column gap="xs">
+        <Button
+          label="Mark as given"
+          icon={GiftIcon}
+          onPress={() => decideAction.run(giveReward, `${request.name} given`)}
+        />
+        <Button
+          label="Decline"
+          variant="secondary"
+          size="small"
+          onPress={() =>
+            decideAction.run(declineReward, `${request.costMin} min returned to the bank`)
+          }
+        />
+      </Column>
+    </Card>
+  );
+}
