@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import {
   addBillingPeriod,
   BILLING_PERIODS,
@@ -15,7 +17,6 @@ import {
 } from '@/core/services/billing';
 import type { Clock } from '@/core/services/clock';
 import type { KeyValueStorage } from '@/core/services/key-value-storage';
-import { z } from 'zod';
 
 export const BILLING_MODES = ['succeed', 'slow', 'unreachable', 'refuse', 'pending'] as const;
 export type BillingMode = (typeof BILLING_MODES)[number];

@@ -3,9 +3,9 @@ import '@expo/metro-runtime';
 
 import { Platform } from 'react-native';
 
+import { registerApp } from '@/features/app-shell/register-app';
+
 import { setUpBrowser } from './browser/set-up-browser';
 import { setUpPhone } from './phone/set-up-phone';
-
-import { registerApp } from '@/features/app-shell/register-app';
 
 registerApp(Platform.OS === 'web' ? setUpBrowser() : setUpPhone());

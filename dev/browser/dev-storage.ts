@@ -1,5 +1,6 @@
-import type { KeyValueStorage } from '@/core/services/key-value-storage';
 import { clear, createStore, del, get, set } from 'idb-keyval';
+
+import type { KeyValueStorage } from '@/core/services/key-value-storage';
 
 /** Uses IndexedDB because clearing the app's key-value storage empties all of localStorage. */
 export function createBrowserDevStorage(): KeyValueStorage {

@@ -1,3 +1,6 @@
+import dayjs from 'dayjs';
+import { clear, createStore, del, set, values } from 'idb-keyval';
+
 import type { Clock } from '@/core/services/clock';
 import type { KeyValueStorage } from '@/core/services/key-value-storage';
 import type {
@@ -6,8 +9,6 @@ import type {
   NotificationTarget,
   NotificationTrigger,
 } from '@/core/services/notifications';
-import dayjs from 'dayjs';
-import { clear, createStore, del, set, values } from 'idb-keyval';
 
 import { dismissBanner, showBanner } from './banner';
 

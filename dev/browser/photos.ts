@@ -1,8 +1,9 @@
+import { clear, createStore, del, entries, get, set } from 'idb-keyval';
+
 import type { PhotoService } from '@/core/services/photos';
 import { crypto } from '@/platform/crypto';
 import { pickImage } from '@/platform/image-picker';
 import { encodePhoto } from '@/platform/photo-encoding';
-import { clear, createStore, del, entries, get, set } from 'idb-keyval';
 
 /** Picks and resizes with the phone's libraries, and keeps the photos in IndexedDB. */
 export function createBrowserPhotos(): PhotoService {

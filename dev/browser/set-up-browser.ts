@@ -6,9 +6,9 @@ import { browserDeviceSettings } from './device-settings';
 import { createBrowserFiles, type ExportDirectory } from './files';
 import { createBrowserNotifications } from './notifications';
 import { createBrowserPhotos } from './photos';
+import { installPolyfills } from './polyfills';
 import { createBrowserSharing } from './sharing';
 import { browserSqlStorage } from './sql-storage';
-import { configureTextInputs } from './text-inputs';
 import { createDevClock } from '../controls/dev-clock';
 import { type DevOptions, ONE_SHOT_PARAMETERS, parseDevOptions } from '../controls/dev-options';
 import { createDevEnvironment, type DevControls } from '../dev-environment';
@@ -58,7 +58,7 @@ export function setUpBrowser(): Services {
     consumeUrlOptions(),
   );
 
-  configureTextInputs();
+  installPolyfills();
   exposeControls(controls);
   return services;
 }

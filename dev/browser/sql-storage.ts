@@ -1,6 +1,7 @@
+import { deleteDatabaseAsync } from 'expo-sqlite';
+
 import type { SqlStorage } from '@/core/services/sql';
 import { DATABASE_FILE_NAME, JOURNAL_FILE_NAMES, sqlStorage } from '@/platform/sql-storage';
-import { deleteDatabaseAsync } from 'expo-sqlite';
 
 export const browserSqlStorage: SqlStorage = {
   ...sqlStorage,

@@ -1,10 +1,11 @@
-import type { Services } from '@/core/services';
-import type { DeviceSettingsService } from '@/core/services/device-settings';
-import { expoServices } from '@/platform/expo-services';
 import { reloadAppAsync } from 'expo';
 import { SQLiteStorage } from 'expo-sqlite/kv-store';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { AppRegistry, Linking } from 'react-native';
+
+import type { Services } from '@/core/services';
+import type { DeviceSettingsService } from '@/core/services/device-settings';
+import { expoServices } from '@/platform/expo-services';
 
 import { DevMenu } from './dev-menu';
 import { createDevClock } from '../controls/dev-clock';

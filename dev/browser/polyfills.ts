@@ -1,7 +1,10 @@
-import { TextInput } from 'react-native';
+import { Appearance, TextInput } from 'react-native';
 
-/** Makes react-native-web's text inputs look and behave like a phone's. */
-export function configureTextInputs(): void {
+/** Fills in the parts of React Native that react-native-web lacks and the app relies on. */
+export function installPolyfills(): void {
+  // A page has no system surfaces, such as the keyboard, whose colour scheme the app could set.
+  Object.assign(Appearance, { setColorScheme: () => undefined });
+
   // BottomSheetTextInput calls this method on blur, and react-native-web does not define it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 
