@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { formatCount } from '@/core/format/quantities';
+import { countDaysBetween } from '@/core/time/day';
+import { useDateFormatter } from '@/state/app-status';
+import { LinkButton } from '@/ui/components/link-button';
+import { Text } from '@/ui/components/text';
+import { Column, Row } from '@/ui/layout/stacks';
+
+import type { RangeSelection } from './use-range-selection';
+
+function describeSelection({ range, isExtendable }: RangeSelection): string {
+  if (!range) {
+    return 'Tap a day, or the first and the last';
+  }
+  return isExtendable
+    ? 'For several days, tap the last one'
+    : formatCount(countDaysBetween(range.startDay, range.endDay) + 1, 'day');
+}
+
+/** Names the selected days and says what the next tap does. */
+export function SelectionSummary({ selection }: { selection: RangeSelection }): ReactElement {
+  const { formatDayRange } = useDateFormatter();
+  const { range, clearRange } = selection;
+
+  return (
+    <Row gap="sm">
+      <Column fill aria-live="polite">
+        <Text variant="rowTitle">{range ? formatDayRange(range) : 'No days chosen'}</Text>
+        <Text variant="caption" color="textSecondary">
+          {describeSelection(selection)}
+        </Text>
+      </Column>
+      {range && <LinkButton label="Clear" onPress={clearRange} />}
+    </Row>
+  );
+}
