@@ -5,9 +5,9 @@ import type { Profile } from '@/core/profiles/profile';
 import { useUsableProfiles } from '@/state/profiles';
 import { Avatar } from '@/ui/components/avatar';
 import { Chip } from '@/ui/forms/chip';
+import { ChipScroller } from '@/ui/forms/chip-scroller';
 import { Field } from '@/ui/forms/field';
 import { toggleValue } from '@/ui/forms/options';
-import { Row } from '@/ui/layout/stacks';
 
 interface ProfileChipsProps {
   label: string;
@@ -36,7 +36,7 @@ export function ProfileChips({
 
   return (
     <Field label={label}>
-      <Row wrap gap="xs">
+      <ChipScroller>
         {onPressEveryone && (
           <Chip
             role={role}
@@ -55,7 +55,7 @@ export function ProfileChips({
             onPress={() => onPress(profile.id)}
           />
         ))}
-      </Row>
+      </ChipScroller>
     </Field>
   );
 }

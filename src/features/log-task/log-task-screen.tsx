@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { type ReactElement, useState } from 'react';
-import { ScrollView } from 'react-native';
 
 import { listLoggableDays } from '@/core/reports/log-task';
 import type { TaskProgress, TaskStatus } from '@/core/reports/member-tasks';
@@ -19,17 +18,17 @@ import { ButtonRow, ListRow } from '@/ui/components/list-row';
 import { PictureTile } from '@/ui/components/picture-tile';
 import { Tag } from '@/ui/components/tag';
 import { Chip } from '@/ui/forms/chip';
+import { ChipScroller } from '@/ui/forms/chip-scroller';
 import { Field } from '@/ui/forms/field';
 import { PageScreen } from '@/ui/layout/page-screen';
-import { sizes, spacing } from '@/ui/theme/tokens';
 
 import { LogTaskSheet } from './log-task-sheet';
 
 const STATUS_TAGS: Record<Exclude<TaskStatus, 'available'>, ReactElement> = {
-  pending: <Tag label="In Review" tint="yellow" />,
+  pending: <Tag label="Waiting" tint="yellow" />,
   retry: <Tag label="Sent back" tint="yellow" />,
   reviewed: <Tag label="Done" icon={CheckIcon} />,
-  claimed: <Tag label="Someone else did it" tint="neutral" />,
+  claimed: <Tag label="Taken" tint="neutral" />,
 };
 
 function DayChips({ value, onChange }: { value: Day; onChange: (day: Day) => void }): ReactElement {
@@ -38,12 +37,7 @@ function DayChips({ value, onChange }: { value: Day; onChange: (day: Day) => voi
 
   return (
     <Field label="Which day?">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={{ marginHorizontal: -sizes.pageGutter }}
-        contentContainerStyle={{ gap: spacing.xs, paddingHorizontal: sizes.pageGutter }}
-      >
+      <ChipScroller>
         {listLoggableDays(today).map((day) => (
           <Chip
             key={day}
@@ -53,7 +47,7 @@ function DayChips({ value, onChange }: { value: Day; onChange: (day: Day) => voi
             onPress={() => onChange(day)}
           />
         ))}
-      </ScrollView>
+      </ChipScroller>
     </Field>
   );
 }

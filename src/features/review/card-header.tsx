@@ -14,7 +14,7 @@ interface CardHeaderProps {
   title: string;
   day: Day;
   sentAt: number;
-  accessory: ReactElement;
+  accessory?: ReactElement;
 }
 
 export function CardHeader({

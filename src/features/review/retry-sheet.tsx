@@ -12,7 +12,7 @@ import { TextField } from '@/ui/forms/text-field';
 import { Row } from '@/ui/layout/stacks';
 import { Sheet } from '@/ui/overlays/sheet';
 
-const SUGGESTED_COMMENTS = ['Nearly there!', 'Please finish it', 'Add a photo'];
+const SUGGESTED_COMMENTS = ['Nearly there!', 'Finish it', 'Add a photo'];
 
 export function RetrySheet({
   report,

@@ -8,6 +8,7 @@ import { useCore } from '@/state/core';
 import { Button } from '@/ui/components/button';
 import { Card } from '@/ui/components/card';
 import { PictureTile } from '@/ui/components/picture-tile';
+import { PICTURES } from '@/ui/components/pictures';
 import { Text } from '@/ui/components/text';
 import { Column } from '@/ui/layout/stacks';
 
@@ -28,9 +29,16 @@ export function RewardRequestCard({ request }: { request: PendingRewardRequest }
         title={request.name}
         day={request.day}
         sentAt={request.at}
-        accessory={<PictureTile name={request.icon} />}
       />
-      <Text color="textSecondary">{`${request.profile.name} has set aside ${request.costMin} min for this reward. Giving it spends them; declining returns them to the bank.`}</Text>
+      <Card tint={PICTURES[request.icon].tint} style={{ alignItems: 'center' }}>
+        <PictureTile name={request.icon} size={88} isOnTint />
+        <Column align="center">
+          <Text variant="heading">{`${request.costMin} min set aside`}</Text>
+          <Text variant="caption" color="textSecondary" align="center">
+            If you decline, they go back to the bank.
+          </Text>
+        </Column>
+      </Card>
       <Column gap="xs">
         <Button
           label="Mark as given"

@@ -16,6 +16,8 @@ interface ChipProps {
   /** An avatar. */
   leading?: ReactNode;
   trailingIcon?: Icon;
+  /** Grows with its neighbours to fill the row. */
+  fill?: boolean;
 }
 
 export function Chip({
@@ -26,6 +28,7 @@ export function Chip({
   onPress,
   leading,
   trailingIcon: TrailingIcon,
+  fill = false,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -41,6 +44,7 @@ export function Chip({
         styles.chip,
         leading !== undefined && styles.withLeading,
         isSelected && styles.selected,
+        fill && styles.fill,
       ]}
     >
       {leading}
@@ -67,6 +71,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.card,
   },
+  fill: { flexGrow: 1, paddingHorizontal: 8 },
   withLeading: { paddingLeft: 6 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

@@ -1,9 +1,10 @@
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, use, useState } from 'react';
 import { View } from 'react-native';
 
 import { ListCard } from '@/ui/components/card';
 import { ListRow } from '@/ui/components/list-row';
+import { PageScrollContext } from '@/ui/layout/page-screen';
 import { EnterView } from '@/ui/motion/enter-view';
 import { Touchable } from '@/ui/motion/touchable';
 import { useTheme } from '@/ui/theme/theme';
@@ -18,7 +19,7 @@ interface DisclosureProps {
   children: ReactNode;
 }
 
-/** Folds away the fields that most families leave at their defaults. */
+/** Ends a form with the fields that most families leave alone, and scrolls to them when opened. */
 export function Disclosure({
   title,
   summary,
@@ -26,6 +27,7 @@ export function Disclosure({
   children,
 }: DisclosureProps): ReactElement {
   const { colors } = useTheme();
+  const scrollRef = use(PageScrollContext);
   const [isToggledOpen, setIsToggledOpen] = useState(false);
   const isOpen = isToggledOpen || hasError;
   const caret = (
@@ -41,7 +43,11 @@ export function Disclosure({
           <ListRow title={title} caption={summary} accessory={caret} />
         </Touchable>
       </ListCard>
-      {isOpen && <EnterView style={{ gap: spacing.md }}>{children}</EnterView>}
+      {isOpen && (
+        <EnterView style={{ gap: spacing.md }} onLayout={() => scrollRef.current?.scrollToEnd()}>
+          {children}
+        </EnterView>
+      )}
     </>
   );
 }

@@ -18,6 +18,7 @@ function SwitchMark({ isOn }: { isOn: boolean }): ReactElement {
       <Animated.View
         style={[
           styles.thumb,
+          isOn && styles.activeThumb,
           {
             transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }],
             transitionProperty: isMotionReduced ? 'none' : 'transform',
@@ -60,9 +61,17 @@ const useStyles = createStyles(({ colors }) => ({
   track: {
     padding: 3,
     paddingRight: 3 + THUMB_TRAVEL,
+    borderWidth: 2,
+    borderColor: colors.controlBorder,
+    borderRadius: radius.pill,
+    backgroundColor: colors.muted,
+  },
+  activeTrack: { borderColor: colors.primary, backgroundColor: colors.primary },
+  thumb: {
+    width: 20,
+    height: 20,
     borderRadius: radius.pill,
     backgroundColor: colors.controlBorder,
   },
-  activeTrack: { backgroundColor: colors.primary },
-  thumb: { width: 24, height: 24, borderRadius: radius.pill, backgroundColor: colors.card },
+  activeThumb: { backgroundColor: colors.onPrimary },
 }));

@@ -1,8 +1,19 @@
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 
 import { IconButton } from '@/ui/components/icon-button';
 import { Text } from '@/ui/components/text';
@@ -18,6 +29,10 @@ const EXIT_BUTTONS = {
   back: { icon: CaretLeftIcon, label: 'Back' },
   close: { icon: XIcon, label: 'Close' },
 };
+
+export const PageScrollContext = createContext<RefObject<KeyboardAwareScrollViewRef | null>>({
+  current: null,
+});
 
 interface PageScreenProps {
   /** A string is shown as the heading; an element, such as a progress bar, takes its position. */
@@ -42,6 +57,7 @@ export function PageScreen({
 }: PageScreenProps): ReactElement {
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -60,6 +76,7 @@ export function PageScreen({
         <View style={styles.action}>{action}</View>
       </Row>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + spacing.xl}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
@@ -69,7 +86,7 @@ export function PageScreen({
           { paddingBottom: spacing.md + (footer ? 0 : bottomInset) },
         ]}
       >
-        {children}
+        <PageScrollContext value={scrollRef}>{children}</PageScrollContext>
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView

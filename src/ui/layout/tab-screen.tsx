@@ -8,6 +8,7 @@ import { spacing } from '@/ui/theme/tokens';
 import { CONTENT_STYLE, useScreenSize, useTabBarClearance } from './dimensions';
 import { ScreenFrame } from './screen-frame';
 import { Column, Row } from './stacks';
+import { TabBarFade } from './tab-bar-fade';
 
 interface TabHeaderProps {
   overline: string;
@@ -56,6 +57,7 @@ export function TabScreen({ scrollRef, children, ...headerProps }: TabScreenProp
         <TabHeader {...headerProps} />
         {children}
       </ScrollView>
+      <TabBarFade />
     </ScreenFrame>
   );
 }

@@ -19,7 +19,7 @@ import { Button } from '@/ui/components/button';
 import { Chip } from '@/ui/forms/chip';
 import { FormTextField } from '@/ui/forms/form-fields';
 import { Stepper } from '@/ui/forms/stepper';
-import { Row } from '@/ui/layout/stacks';
+import { Column, Row } from '@/ui/layout/stacks';
 
 import { ChangeNotice, findChangeProblem } from './change-notice';
 
@@ -65,17 +65,6 @@ export function AdjustmentForm({
 
   return (
     <>
-      <Row wrap gap="xs" justify="center">
-        {adjustmentSchema.shape.direction.options.map((value) => (
-          <Chip
-            key={value}
-            role="radio"
-            label={DIRECTIONS[value].verb}
-            isSelected={value === direction}
-            onPress={() => setValue('direction', value)}
-          />
-        ))}
-      </Row>
       <Stepper
         label="Minutes"
         variant="large"
@@ -85,17 +74,32 @@ export function AdjustmentForm({
         range={TRANSFER_MIN_RANGE}
         step={5}
       />
-      <Row wrap gap="xs" justify="center">
-        {BUCKETS.map((value) => (
-          <Chip
-            key={value}
-            role="radio"
-            label={`${BUCKET_LABELS[value]} · ${limits.balance[`${value}Min`]}`}
-            isSelected={value === bucket}
-            onPress={() => setValue('bucket', value)}
-          />
-        ))}
-      </Row>
+      <Column gap="xs">
+        <Row gap="xs">
+          {adjustmentSchema.shape.direction.options.map((value) => (
+            <Chip
+              key={value}
+              fill
+              role="radio"
+              label={DIRECTIONS[value].verb}
+              isSelected={value === direction}
+              onPress={() => setValue('direction', value)}
+            />
+          ))}
+        </Row>
+        <Row wrap gap="xs">
+          {BUCKETS.map((value) => (
+            <Chip
+              key={value}
+              fill
+              role="radio"
+              label={`${BUCKET_LABELS[value]} · ${limits.balance[`${value}Min`]}`}
+              isSelected={value === bucket}
+              onPress={() => setValue('bucket', value)}
+            />
+          ))}
+        </Row>
+      </Column>
       <FormTextField
         control={control}
         name="reason"
