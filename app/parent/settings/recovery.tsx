@@ -1,0 +1,1 @@
+export { ChangeRecoveryScreen as default } from '@/features/settings/change-recovery-screen';

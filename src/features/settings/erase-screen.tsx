@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import { TrayArrowDownIcon } from 'phosphor-react-native/src/icons/TrayArrowDown';
+import { type ReactElement, useState } from 'react';
+
+import { ERASE_CONFIRMATION, eraseAllData, isEraseConfirmed } from '@/core/family/erase';
+import { useAction } from '@/features/common/use-action';
+import { useCore } from '@/state/core';
+import { useParentMode } from '@/state/parent-mode';
+import { Banner } from '@/ui/components/banner';
+import { Button } from '@/ui/components/button';
+import { IconTile } from '@/ui/components/icon-tile';
+import { PromoRow } from '@/ui/components/promo-row';
+import { Text } from '@/ui/components/text';
+import { TextField } from '@/ui/forms/text-field';
+import { PageScreen } from '@/ui/layout/page-screen';
+import { playHaptic } from '@/ui/motion/haptics';
+
+import { PinGuard } from './pin-guard';
+
+const TITLE = 'Erase all data';
+
+function EraseConfirmation({ pin }: { pin: string }): ReactElement {
+  const core = useCore();
+  const { lock } = useParentMode();
+  const [confirmation, setConfirmation] = useState('');
+  const eraseAction = useAction(async () => {
+    await eraseAllData(core, { pin, confirmation });
+    playHaptic('success');
+    lock();
+  });
+
+  return (
+    <PageScreen
+      title={TITLE}
+      footer={
+        <Button
+          label="Erase everything"
+          variant="danger"
+          disabled={!isEraseConfirmed(confirmation)}
+          isBusy={eraseAction.isPending}
+          onPress={eraseAction.run}
+        />
+      }
+    >
+      <Banner
+        tone="error"
+        title="This can’t be undone"
+        message="Every profile, task, reward, minute and photo on this device is deleted, along with your history and PIN. The app starts again as new."
+      />
+      <PromoRow
+        title="Save a backup first"
+        caption="It’s the only way to get it all back"
+        leading={<IconTile icon={TrayArrowDownIcon} isOnTint />}
+        onPress={() => router.navigate('/parent/backup')}
+      />
+      <Text color="textSecondary">
+        Erasing doesn’t cancel a subscription. If you have one, cancel it in your store account.
+      </Text>
+      <TextField
+        label={`Type ${ERASE_CONFIRMATION} to confirm`}
+        value={confirmation}
+        onChangeText={setConfirmation}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </PageScreen>
+  );
+}
+
+export function EraseScreen(): ReactElement {
+  return <PinGuard title={TITLE}>{(pin) => <EraseConfirmation pin={pin} />}</PinGuard>;
+}

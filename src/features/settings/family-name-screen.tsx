@@ -1,0 +1,35 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { updateSettings } from '@/core/family/family-commands';
+import { FAMILY_NAME_MAX_LENGTH, familyNameSchema } from '@/core/family/family-schema';
+import { EditorScreen } from '@/features/common/editor-screen';
+import { useFamily } from '@/state/app-status';
+import { useCore } from '@/state/core';
+import { FormTextField } from '@/ui/forms/form-fields';
+
+export function FamilyNameScreen(): ReactElement {
+  const { runCommand } = useCore();
+  const { name } = useFamily();
+  const form = useForm({ defaultValues: { name }, resolver: zodResolver(familyNameSchema) });
+
+  return (
+    <EditorScreen
+      title="Rename your family"
+      form={form}
+      saveLabel="Save name"
+      onSave={(values) => runCommand(updateSettings, values).then(() => 'Name saved')}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Family name"
+        hint="It greets everyone when the app opens."
+        characterLimit={FAMILY_NAME_MAX_LENGTH}
+        autoCapitalize="words"
+        autoFocus
+      />
+    </EditorScreen>
+  );
+}
