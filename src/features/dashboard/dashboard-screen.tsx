@@ -9,6 +9,7 @@ import { useReviewQueue } from '@/state/reports';
 import { useSetupProgress } from '@/state/setup';
 import { TabScreen } from '@/ui/layout/tab-screen';
 
+import { ActivityFeed } from './activity-feed';
 import { DateNotice } from './date-notice';
 import { ProfileCard } from './profile-card';
 import { ReviewSummary } from './review-summary';
@@ -46,6 +47,7 @@ export function DashboardScreen(): ReactElement {
             {summaries?.map((summary) => (
               <ProfileCard key={summary.profile.id} summary={summary} />
             ))}
+            <ActivityFeed />
             <Shortcuts />
           </>
         )}

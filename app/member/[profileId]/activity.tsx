@@ -1,0 +1,1 @@
+export { MemberActivityScreen as default } from '@/features/history/member-activity-screen';
