@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { motion } from '@/ui/theme/tokens';
 
@@ -30,5 +31,19 @@ export async function enterPin(pin: string) {
   for (const digit of pin) {
     fireEvent.press(screen.getByRole('button', { name: digit }));
   }
+  await flushUpdates();
+}
+
+/** Chooses a PIN and confirms it with `repeatedPin`. */
+export async function enterNewPin(pin: string, repeatedPin = pin) {
+  for (const enteredPin of [pin, repeatedPin]) {
+    await enterPin(enteredPin);
+    await press('Continue');
+  }
+}
+
+/** Has an effect under the Android preset only. */
+export async function pressAndroidBack() {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
   await flushUpdates();
 }
