@@ -15,16 +15,26 @@ import { requireFound } from '@/core/refusal';
 import { submitReport } from '@/core/reports/report-commands';
 import { findReport } from '@/core/reports/report-queries';
 import type { NewReport } from '@/core/reports/report-schema';
+import { approveReports } from '@/core/reports/review-commands';
 import { saveReward } from '@/core/rewards/reward-commands';
+import { listOpenRewardRequests } from '@/core/rewards/reward-queries';
+import { requestReward } from '@/core/rewards/reward-requests';
 import type { RewardInput } from '@/core/rewards/reward-schema';
 import { listRuleSets } from '@/core/rules/rule-book';
-import { type DayRules, isFamilyDefault } from '@/core/rules/rule-set';
+import { type DayRules, isFamilyDefault, type RuleSet } from '@/core/rules/rule-set';
 import { saveRuleSet } from '@/core/rules/rule-set-commands';
 import { saveTask } from '@/core/tasks/task-commands';
 import type { TaskInput } from '@/core/tasks/task-schema';
 import { checkpointTimers } from '@/core/timer/checkpoint-timers';
 
-import { buildProfile, buildReward, buildTask, TEST_PIN, TEST_RECOVERY } from './builders';
+import {
+  buildProfile,
+  buildReward,
+  buildRuleSet,
+  buildTask,
+  TEST_PIN,
+  TEST_RECOVERY,
+} from './builders';
 import type { Duration } from './fakes/fake-clock';
 import { createTestServices, type TestServices } from './test-services';
 
@@ -71,6 +81,12 @@ export class TestFamily {
     await this.runCommand(saveRuleSet, { ...ruleSet, ...rules });
   }
 
+  async addRuleSet(overrides: Partial<RuleSet>) {
+    const ruleSet = buildRuleSet(overrides);
+    await this.runCommand(saveRuleSet, ruleSet);
+    return ruleSet.id;
+  }
+
   async addProfile(overrides: Partial<ProfileInput> = {}) {
     const profile = buildProfile({ name: 'Theo', colour: 'blue', avatar: 'bear', ...overrides });
     await this.runCommand(saveProfile, profile);
@@ -101,6 +117,17 @@ export class TestFamily {
     };
     await this.runCommand(submitReport, report);
     return report.id;
+  }
+
+  async addApprovedReport(taskId: string, overrides: Partial<NewReport> = {}) {
+    const reportId = await this.addReport(taskId, overrides);
+    await this.runCommand(approveReports, [reportId]);
+    return reportId;
+  }
+
+  async addRewardRequest(rewardId: string, profileId = this.profileId) {
+    await this.runCommand(requestReward, profileId, rewardId);
+    return requireFound((await this.runQuery(listOpenRewardRequests)).at(-1)).id;
   }
 
   /** Writes one `adjust` entry per bucket. */
