@@ -2,15 +2,38 @@ import { and, eq, inArray } from 'drizzle-orm';
 
 import type { Context } from '@/core/context';
 import { ledgerEntries } from '@/core/database/schema';
-import { sumByBucket } from '@/core/ledger/ledger-entry';
 import { listDayReports } from '@/core/reports/report-queries';
-import { addDays } from '@/core/time/day';
+import { addDays, type Day } from '@/core/time/day';
 
 export interface DaySummary {
   taskCount: number;
   earnedMin: number;
   /** Timer minutes, less what was returned. */
   usedMin: number;
+}
+
+/** A timer counts on the day of its start, also when a stop after midnight returns part of it. */
+async function sumUsedMin({ db }: Context, profileId: string, day: Day): Promise<number> {
+  const sessionIds = db
+    .select({ refId: ledgerEntries.refId })
+    .from(ledgerEntries)
+    .where(
+      and(
+        eq(ledgerEntries.day, day),
+        eq(ledgerEntries.profileId, profileId),
+        eq(ledgerEntries.type, 'timerUse'),
+      ),
+    );
+  const timerEntries = await db
+    .select({ minutes: ledgerEntries.minutes })
+    .from(ledgerEntries)
+    .where(
+      and(
+        inArray(ledgerEntries.refId, sessionIds),
+        inArray(ledgerEntries.type, ['timerUse', 'timerReturn']),
+      ),
+    );
+  return timerEntries.reduce((usedMin, { minutes }) => usedMin - minutes, 0);
 }
 
 /** Tasks count on the day on which they were done, even when a parent approved them later. */
@@ -23,21 +46,10 @@ export async function getYesterdaySummary(
     .filter((report) => report.profileId === profileId)
     .map((report) => report.awardedMin ?? 0)
     .filter((awardedMin) => awardedMin > 0);
-  const timerEntries = await context.db
-    .select({ bucket: ledgerEntries.bucket, minutes: ledgerEntries.minutes })
-    .from(ledgerEntries)
-    .where(
-      and(
-        eq(ledgerEntries.day, day),
-        eq(ledgerEntries.profileId, profileId),
-        inArray(ledgerEntries.type, ['timerUse', 'timerReturn']),
-      ),
-    );
 
   return {
     taskCount: awardsMin.length,
     earnedMin: awardsMin.reduce((total, awardedMin) => total + awardedMin, 0),
-    // A timer that was started before midnight and stopped after it leaves only a return on this day.
-    usedMin: Math.max(0, -sumByBucket(timerEntries).todayMin),
+    usedMin: await sumUsedMin(context, profileId, day),
   };
 }
