@@ -48,11 +48,9 @@ export async function grantMissingAllowances(
     const { todayMin } = await getBalance(context, profile.id);
     const refId = context.services.crypto.createUuid();
     const origin = { profileId: profile.id, refId, day: context.today, at: context.now };
-    const entries = buildAllowanceEntries(
-      calculateAllowance(todayMin, ruleSet),
-      origin,
-      ruleSet.name,
-    );
+    // Minutes above a lowered maximum stay until midnight, so only the allowance can be banked.
+    const allowance = calculateAllowance(Math.min(todayMin, ruleSet.maxAvailableMin), ruleSet);
+    const entries = buildAllowanceEntries(allowance, origin, ruleSet.name);
     await writeDayOpenings(context, [{ profileId: profile.id, day: context.today, entries }]);
   }
 }
