@@ -9,6 +9,8 @@ import { listCurrentSessions } from './timer-queries';
 import { getSessionEndAt, type TimerSession } from './timer-session';
 
 const CHECKPOINT_INTERVAL_MS = MS_PER_MIN;
+// With the device date far behind, the delay to the next midnight would overflow `setTimeout`.
+const MAX_CHECKPOINT_DELAY_MS = 24 * MS_PER_HOUR;
 const ENDED_SCREEN_TIMEOUT_MS = MS_PER_HOUR;
 const DELIVERY_TOLERANCE_MS = MS_PER_MIN;
 
@@ -32,7 +34,8 @@ export function getNextCheckpointAt(
   const sessionInstants = sessions
     .filter((session) => session.state === 'running')
     .map((session) => Math.min(getSessionEndAt(session), now + CHECKPOINT_INTERVAL_MS));
-  return Math.min(getDayStart(addDays(today, 1), timeZone), ...sessionInstants);
+  const midnightAt = getDayStart(addDays(today, 1), timeZone);
+  return Math.min(midnightAt, now + MAX_CHECKPOINT_DELAY_MS, ...sessionInstants);
 }
 
 /** Schedules the notifications again, because a clock change or a reboot can shift or drop them. */
