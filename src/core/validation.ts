@@ -11,9 +11,15 @@ function fitsLength(text: string, maxLength: number): boolean {
   return text.length <= maxLength * 2 && [...text].length <= maxLength;
 }
 
+/** On iOS, SQLite would store pasted text only up to its first NUL character. */
+function removeNulCharacters(text: string): string {
+  return text.replaceAll('\0', '');
+}
+
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
+    .overwrite(removeNulCharacters)
     .trim()
     .refine((text) => fitsLength(text, maxLength), `Use ${maxLength} characters or fewer.`);
 }
