@@ -69,6 +69,12 @@ describe('updateSettings', () => {
     expect(await family.runQuery(requireFamily)).toEqual({ ...storedFamily, name: 'The Lees' });
   });
 
+  it('accepts an empty change', async () => {
+    const family = await createTestFamily();
+
+    expect(await catchRefusal(family.runCommand(updateSettings, {}))).toBeNull();
+  });
+
   it('refuses a Premium theme on Free', async () => {
     const family = await createTestFamily();
 

@@ -44,6 +44,10 @@ export async function updateSettings(
   input: Partial<Settings>,
 ): Promise<void> {
   const changes = parseInput(settingsChangeSchema, input);
+  // Drizzle throws on an update without values.
+  if (Object.keys(changes).length === 0) {
+    return;
+  }
   if (changes.theme && !isThemeAvailable(context.plan, changes.theme)) {
     requirePremium(context.plan, 'themes');
   }
