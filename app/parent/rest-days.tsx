@@ -1,0 +1,1 @@
+export { RestDaysScreen as default } from '@/features/rest-days/rest-days-screen';

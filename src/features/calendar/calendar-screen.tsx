@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from 'react';
+
+import type { RuleBook } from '@/core/rules/select-rule-set';
+import type { DayRange } from '@/core/time/day';
+import { AllowanceOffer } from '@/features/common/calendar/allowance-offer';
+import { SelectionSummary } from '@/features/common/calendar/selection-summary';
+import { useRangeSelection } from '@/features/common/calendar/use-range-selection';
+import { PageFallback } from '@/features/common/query-view';
+import { useAppStatus } from '@/state/app-status';
+import { useRuleBook } from '@/state/rules';
+import { Button } from '@/ui/components/button';
+import { Card } from '@/ui/components/card';
+import { EmptyState } from '@/ui/components/empty-state';
+import { PageScreen } from '@/ui/layout/page-screen';
+import { Section } from '@/ui/layout/section';
+
+import { AllowanceGrid } from './allowance-grid';
+import { ExceptionList } from './exception-list';
+import { ExceptionSheet } from './exception-sheet';
+import { LockedCalendar } from './locked-calendar';
+
+function EditableCalendar({ ruleBook }: { ruleBook: RuleBook }): ReactElement {
+  const selection = useRangeSelection();
+  const [editedRange, setEditedRange] = useState<DayRange>();
+  const { range } = selection;
+  const footer = range && (
+    <Card>
+      <SelectionSummary selection={selection} />
+      <Button
+        label={range.startDay === range.endDay ? 'Change this day' : 'Change these days'}
+        onPress={() => setEditedRange(range)}
+      />
+    </Card>
+  );
+
+  return (
+    <PageScreen title="Calendar" footer={footer}>
+      <AllowanceOffer />
+      <AllowanceGrid ruleBook={ruleBook} selection={selection} />
+      {ruleBook.exceptionsByDay.size === 0 ? (
+        <EmptyState
+          illustration="noExceptions"
+          title="No exceptions planned"
+          message="Every day follows your usual rules."
+          isCompact
+        />
+      ) : (
+        <Section title="Exceptions">
+          <ExceptionList ruleBook={ruleBook} onPress={setEditedRange} />
+        </Section>
+      )}
+      {editedRange && (
+        <ExceptionSheet
+          range={editedRange}
+          ruleBook={ruleBook}
+          onChanged={() => {
+            setEditedRange(undefined);
+            selection.clearRange();
+          }}
+          onClose={() => setEditedRange(undefined)}
+        />
+      )}
+    </PageScreen>
+  );
+}
+
+export function CalendarScreen(): ReactElement {
+  const { plan } = useAppStatus();
+  const ruleBookQuery = useRuleBook();
+
+  if (!ruleBookQuery.data) {
+    return <PageFallback title="Calendar" query={ruleBookQuery} />;
+  }
+  return plan === 'premium' ? (
+    <EditableCalendar ruleBook={ruleBookQuery.data} />
+  ) : (
+    <LockedCalendar ruleBook={ruleBookQuery.data} />
+  );
+}

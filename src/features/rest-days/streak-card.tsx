@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { joinCaption } from '@/core/format/phrases';
+import { formatCount } from '@/core/format/quantities';
+import { describeStreak, getMascotStage } from '@/features/common/streak-display';
+import { useProfileSummaries } from '@/state/profiles';
+import { SummaryCard } from '@/ui/components/summary-card';
+import { Text } from '@/ui/components/text';
+import { Mascot } from '@/ui/illustrations/mascot';
+import { Column, Row } from '@/ui/layout/stacks';
+import { spacing } from '@/ui/theme/tokens';
+
+export function StreakCard({ profileIds }: { profileIds: string[] }): ReactElement {
+  const { data: allSummaries = [] } = useProfileSummaries();
+  const summaries = allSummaries.filter(({ profile }) => profileIds.includes(profile.id));
+  const isCompact = summaries.length > 1;
+
+  return (
+    <SummaryCard aria-live="polite" style={{ padding: spacing.md }}>
+      {summaries.map(({ profile, streak }) => (
+        <Row key={profile.id} gap="sm" accessible>
+          <Mascot stage={getMascotStage(streak.current)} size={isCompact ? 40 : 64} />
+          <Column fill>
+            <Text variant="caption" color="onSummarySecondary">
+              {joinCaption(
+                profile.name,
+                streak.best > streak.current && `best ${formatCount(streak.best, 'day')}`,
+              )}
+            </Text>
+            <Text variant={isCompact ? 'rowTitle' : 'headline'} color="onSummary">
+              {describeStreak(streak.current)}
+            </Text>
+          </Column>
+        </Row>
+      ))}
+    </SummaryCard>
+  );
+}
