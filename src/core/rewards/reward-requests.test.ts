@@ -115,6 +115,23 @@ describe('an open request', () => {
     }
   });
 
+  it('is not reopened beside a newer request for the same reward', async () => {
+    await family.addMinutes({ bankMin: 45 });
+    await family.runCommand(giveReward, requestId);
+    await family.addRewardRequest(rewardId);
+
+    const refusal = await catchRefusal(family.runCommand(undoRewardDecision, requestId));
+
+    expect(refusal).toEqual({ code: 'rewardAlreadyRequested' });
+  });
+
+  it("does not block a sibling's request for the same reward", async () => {
+    const siblingId = await family.addProfile();
+    await family.addMinutes({ bankMin: 45 }, siblingId);
+
+    expect(await catchRefusal(family.addRewardRequest(rewardId, siblingId))).toBeNull();
+  });
+
   it('has no decision to undo', async () => {
     const refusal = await catchRefusal(family.runCommand(undoRewardDecision, requestId));
 

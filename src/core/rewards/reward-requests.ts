@@ -9,7 +9,7 @@ import { requireUsableProfile } from '@/core/profiles/profile-queries';
 import { RefusalError } from '@/core/refusal';
 
 import type { RewardRequest, RewardRequestStatus } from './reward';
-import { getMemberRewards } from './reward-queries';
+import { getMemberRewards, listOpenRewardRequests } from './reward-queries';
 
 type EntryOrigin = Pick<LedgerEntry, 'profileId' | 'title' | 'icon'> & { refId: string };
 
@@ -22,6 +22,17 @@ function getEntryOrigin(request: RewardRequest): EntryOrigin {
   };
 }
 
+/** A member has at most one open request per reward. */
+async function requireNoOpenRequest(
+  context: CommandContext,
+  { profileId, rewardId }: Pick<RewardRequest, 'profileId' | 'rewardId'>,
+): Promise<void> {
+  const requests = await listOpenRewardRequests(context);
+  if (requests.some((other) => other.profileId === profileId && other.rewardId === rewardId)) {
+    throw new RefusalError({ code: 'rewardAlreadyRequested' });
+  }
+}
+
 /** Holds the reward's cost: unallocated reserved minutes first, and the rest from the bank. */
 export async function requestReward(
   context: CommandContext,
@@ -30,14 +41,12 @@ export async function requestReward(
 ): Promise<void> {
   const { db, services, today, now } = context;
   const profile = await requireUsableProfile(context, profileId);
-  const { rewards, openRequests, unallocatedMin } = await getMemberRewards(context, profileId);
+  const { rewards, unallocatedMin } = await getMemberRewards(context, profileId);
   const reward = rewards.find(({ id }) => id === rewardId);
   if (!reward) {
     throw new RefusalError({ code: 'rewardUnavailable' });
   }
-  if (openRequests.some((request) => request.rewardId === rewardId)) {
-    throw new RefusalError({ code: 'rewardAlreadyRequested' });
-  }
+  await requireNoOpenRequest(context, { profileId, rewardId });
 
   const request: RewardRequest = {
     id: services.crypto.createUuid(),
@@ -75,6 +84,9 @@ async function changeRequestStatus(
     throw new RefusalError({ code: 'alreadyHandled' });
   }
   await requireUsableProfile(context, request.profileId);
+  if (!isDecision) {
+    await requireNoOpenRequest(context, request);
+  }
   await db
     .update(rewardRequests)
     .set({ status, decidedAt: isDecision ? now : null })
