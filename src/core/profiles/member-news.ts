@@ -2,6 +2,7 @@ import { and, eq, gt, max, sum } from 'drizzle-orm';
 
 import type { Context } from '@/core/context';
 import { ledgerEntries, streaks } from '@/core/database/schema';
+import type { Services } from '@/core/services';
 import type { Day } from '@/core/time/day';
 
 interface Visit {
@@ -15,6 +16,14 @@ export interface MemberNews {
   /** The minutes that parents have approved since the last visit. */
   earnedMin: number;
   previousStreakDayCount: number;
+}
+
+function getStorageKey(profileId: string): string {
+  return `visit.${profileId}`;
+}
+
+export function clearMemberVisit({ keyValueStorage }: Services, profileId: string): Promise<void> {
+  return keyValueStorage.removeItem(getStorageKey(profileId));
 }
 
 async function sumEarnedMin(
@@ -36,7 +45,7 @@ async function sumEarnedMin(
 /** Returns what happened since the member last opened their screens, and marks it as seen. */
 export async function recordMemberVisit(context: Context, profileId: string): Promise<MemberNews> {
   const { db, services, today } = context;
-  const storageKey = `visit.${profileId}`;
+  const storageKey = getStorageKey(profileId);
   const json = await services.keyValueStorage.getItem(storageKey);
   const lastVisit = json ? (JSON.parse(json) as Visit) : null;
 

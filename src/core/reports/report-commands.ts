@@ -30,7 +30,7 @@ function buildDetailColumns(
   };
 }
 
-function deletePhotoAfterCommit(
+export function deletePhotoAfterCommit(
   { services, afterCommit }: CommandContext,
   fileName: string | null,
 ): void {
