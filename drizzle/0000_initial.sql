@@ -69,6 +69,8 @@ CREATE TABLE `LedgerEntry` (
 );
 --> statement-breakpoint
 CREATE INDEX `LedgerEntry_day` ON `LedgerEntry` (`day`);--> statement-breakpoint
+CREATE INDEX `LedgerEntry_type_day` ON `LedgerEntry` (`type`,`day`);--> statement-breakpoint
+CREATE INDEX `LedgerEntry_profileId_day` ON `LedgerEntry` (`profileId`,`day`);--> statement-breakpoint
 CREATE INDEX `LedgerEntry_refId` ON `LedgerEntry` (`refId`);--> statement-breakpoint
 CREATE TABLE `RolloverEffect` (
 	`profileId` text NOT NULL,

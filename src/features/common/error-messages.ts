@@ -96,7 +96,7 @@ export function describeRefusal(refusal: Refusal): string {
     case 'backupTooNew':
       return 'This backup comes from a newer version of Pocket Thyme. Update the app first.';
     case 'backupInvalidData':
-      return `This backup has a record that isn’t valid (${refusal.tableName}). Try another backup.`;
+      return 'Some of the information in this backup isn’t valid. Try another backup.';
     case 'backupInconsistentLedger':
       return 'The minutes in this backup don’t add up. Try another backup.';
     case 'backupUnexpectedEntry':

@@ -31,7 +31,12 @@ export const ledgerEntries = sqliteTable(
     day: text().notNull(),
     at: integer().notNull(),
   },
-  (table) => [index('LedgerEntry_day').on(table.day), index('LedgerEntry_refId').on(table.refId)],
+  (table) => [
+    index('LedgerEntry_day').on(table.day),
+    index('LedgerEntry_type_day').on(table.type, table.day),
+    index('LedgerEntry_profileId_day').on(table.profileId, table.day),
+    index('LedgerEntry_refId').on(table.refId),
+  ],
 );
 
 /** The sums of a profile's ledger entries, written in the same transaction as they are. */
