@@ -3,7 +3,7 @@ import { unparse } from 'papaparse';
 
 import type { Core } from '@/core/core';
 import { GROUPS_BY_TYPE, type HistoryFilter } from '@/core/history/history-filter';
-import { getHistoryPage, type HistoryPage, type HistoryRow } from '@/core/history/history-queries';
+import { getHistoryPage, type HistoryRow } from '@/core/history/history-queries';
 import {
   describeHistoryRow,
   describeRowBuckets,
@@ -11,6 +11,7 @@ import {
   TYPE_GROUP_LABELS,
 } from '@/core/history/history-wording';
 import { type Refusal, refuseOnFailure } from '@/core/refusal';
+import type { WritableFile } from '@/core/services/files';
 import type { ShareRequest } from '@/core/services/sharing';
 
 import { type ExportSource, loadExportSource } from './export-source';
@@ -22,6 +23,7 @@ const HEADER = ['Date', 'Time', 'Profile', 'Type', 'Activity', 'Details', 'Balan
 const BYTE_ORDER_MARK = '\uFEFF';
 // Papa Parse's default pattern does not match a text that has several lines.
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+const NEWLINE = '\r\n';
 const WRITE_REFUSAL: Refusal = { code: 'fileWriteFailed' };
 
 type CsvRecord = (string | number | null | undefined)[];
@@ -46,6 +48,14 @@ function buildRecord(row: HistoryRow, source: ExportSource): CsvRecord {
   ];
 }
 
+function formatRecords(records: CsvRecord[]): string {
+  return unparse(records, { escapeFormulae: FORMULA_PATTERN, newline: NEWLINE });
+}
+
+function appendText(file: WritableFile, text: string): Promise<void> {
+  return refuseOnFailure(file.write(strToU8(text)), WRITE_REFUSAL);
+}
+
 /** Writes the History rows of `filter` page by page. Resolves to `null` when `signal` aborts it. */
 export async function createHistoryCsv(
   { services, runQuery }: Core,
@@ -53,31 +63,21 @@ export async function createHistoryCsv(
   { onProgress, signal }: CsvOptions = {},
 ): Promise<ShareRequest | null> {
   const source = await runQuery(loadExportSource, filter);
-  const file = await refuseOnFailure(
-    services.files.createExportFile(`${source.baseName}.csv`),
-    WRITE_REFUSAL,
-  );
-
-  function writeRecords(prefix: string, records: CsvRecord[]): Promise<void> {
-    const text = prefix + unparse(records, { escapeFormulae: FORMULA_PATTERN });
-    return refuseOnFailure(file.write(strToU8(text)), WRITE_REFUSAL);
-  }
+  const fileName = `${source.baseName}.csv`;
+  const file = await refuseOnFailure(services.files.createExportFile(fileName), WRITE_REFUSAL);
 
   try {
-    await writeRecords(BYTE_ORDER_MARK, [HEADER]);
-    let page: HistoryPage | undefined;
-    let writtenRowCount = 0;
-    do {
-      page = await runQuery(getHistoryPage, filter, CSV_PAGE_SIZE, page?.nextCursor);
-      await writeRecords(
-        '\r\n',
-        page.rows.map((row) => buildRecord(row, source)),
-      );
-      writtenRowCount += page.rows.length;
-      if (page.nextCursor) {
-        onProgress?.(writtenRowCount / source.rowCount);
+    await appendText(file, BYTE_ORDER_MARK + formatRecords([HEADER]));
+    let page = await runQuery(getHistoryPage, filter, CSV_PAGE_SIZE);
+    for (let pageCount = 1; page.rows.length > 0; pageCount += 1) {
+      const records = page.rows.map((row) => buildRecord(row, source));
+      await appendText(file, NEWLINE + formatRecords(records));
+      if (!page.nextCursor || signal?.aborted) {
+        break;
       }
-    } while (page.nextCursor && !signal?.aborted);
+      onProgress?.((pageCount * CSV_PAGE_SIZE) / source.rowCount);
+      page = await runQuery(getHistoryPage, filter, CSV_PAGE_SIZE, page.nextCursor);
+    }
   } finally {
     await refuseOnFailure(file.close(), WRITE_REFUSAL);
   }

@@ -46,7 +46,7 @@ function listDayTotals(
 
 function listTopTasks({ db }: Context, condition: SQL | undefined): Promise<TopTask[]> {
   // An undo is negative, so it cancels the count of its approval.
-  const doneCount = sql<number>`sum(sign(minutes))`;
+  const doneCount = sql<number>`sum(iif(minutes > 0, 1, -1))`;
   return db
     .select({ title: sql<string>`title`, icon: max(ledgerEntries.icon), doneCount })
     .from(ledgerEntries)

@@ -1,0 +1,1 @@
+export { TaskChartScreen as default } from '@/features/task-chart/task-chart-screen';
