@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { act, screen } from '@testing-library/react-native';
 import { type Href, router } from 'expo-router';
-import { getMockContext, renderRouter } from 'expo-router/testing-library';
+import { getMockContext, type MockContextConfig, renderRouter } from 'expo-router/testing-library';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { MS_PER_SEC } from '@/core/time/duration';
@@ -18,7 +18,12 @@ const APP_DIRECTORY = path.resolve(__dirname, '../app');
 
 // Loading the routes now keeps their first transformation out of the first test's timeout.
 const routes = getMockContext(APP_DIRECTORY);
-routes.keys().forEach((key) => void routes(key));
+const routesWithoutLinkFilter = Object.fromEntries(
+  routes
+    .keys()
+    .filter((key) => !key.includes('+native-intent'))
+    .map((key) => [key.replace(/^\.\/|\.tsx$/g, ''), routes(key)]),
+);
 
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
 beforeEach(() => {
@@ -29,14 +34,38 @@ beforeEach(() => {
   });
 });
 
-/** Launches the app with its real routes on `services`. */
-export async function renderApp(services: TestServices, initialUrl = '/') {
-  const app = renderRouter(APP_DIRECTORY, {
+/** Lists the path of every screen in the app directory. A dynamic segment has its name as its value. */
+export function listRoutePaths() {
+  return routes
+    .keys()
+    .filter((key) => !/\/[_+]/.test(key))
+    .map((key) => key.replace(/^\.|\/\(\w+\)|[[\]]|(\/index)?\.tsx$/g, '') || '/');
+}
+
+async function renderRoutes(
+  context: MockContextConfig,
+  services: TestServices,
+  initialUrl: string,
+) {
+  const app = renderRouter(context, {
     initialUrl,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
   await flushUpdates();
   return app;
+}
+
+/**
+ * Launches the app with its real routes on `services`. `initialUrl` bypasses the filter for outside
+ * links, so only the route guards decide whether it opens.
+ */
+export function renderApp(services: TestServices, initialUrl = '/') {
+  return renderRoutes(routesWithoutLinkFilter, services, initialUrl);
+}
+
+/** Launches the app as a link from another app does. */
+export function renderAppFromLink(services: TestServices, url: string) {
+  return renderRoutes(APP_DIRECTORY, services, url);
 }
 
 /** Ends the app, as the system does, and launches it again. */

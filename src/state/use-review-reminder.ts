@@ -12,11 +12,16 @@ import { useAlertStatus } from './timer';
 export function useReviewReminder(): void {
   const services = useServices();
   const { family } = useAppStatus();
-  const pendingCount = usePendingReviewCount() ?? 0;
-  const isPermitted = useAlertStatus().data?.permission === 'granted';
-  const hour = family && isPermitted && pendingCount > 0 ? family.reviewReminderHour : null;
+  const pendingCount = usePendingReviewCount();
+  const permission = useAlertStatus().data?.permission;
+  const isLoaded = pendingCount !== undefined && permission !== undefined;
+  const hour =
+    family && permission === 'granted' && pendingCount ? family.reviewReminderHour : null;
 
   useEffect(() => {
-    runDetached(services, syncReviewReminder(services.notifications, hour));
-  }, [services, hour]);
+    // A query that is loading or has failed must not cancel a reminder that is still needed.
+    if (isLoaded) {
+      runDetached(services, syncReviewReminder(services.notifications, hour));
+    }
+  }, [services, isLoaded, hour]);
 }

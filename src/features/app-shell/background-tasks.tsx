@@ -16,10 +16,9 @@ import { useNotificationTaps } from './use-notification-taps';
 async function reopenDraftAndCleanUp(core: Core): Promise<void> {
   const draft = await recoverReportDraft(core.services);
   if (draft) {
-    router.navigate(
-      `/member/${draft.profileId}/report?taskId=${draft.taskId}&reportId=${draft.id}`,
-      { withAnchor: true },
-    );
+    router.push(`/member/${draft.profileId}/report?taskId=${draft.taskId}&reportId=${draft.id}`, {
+      withAnchor: true,
+    });
   }
   // The clean-up comes second, because the recovered photo is an orphan until it is in the draft.
   await cleanUpFiles(core);

@@ -1,4 +1,4 @@
-import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
+import { router, Stack, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
 import { SunIcon } from 'phosphor-react-native/src/icons/Sun';
 import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
@@ -15,11 +15,29 @@ const MEMBER_TABS: Tab[] = [
   { routeName: 'rewards', label: 'Rewards', icon: GiftIcon },
 ];
 
+function returnToProfilePicker(): void {
+  router.dismissTo('/');
+}
+
+/** The router's `Redirect` would add a second Profile Picker above the first. */
+function ProfilePickerRedirect(): null {
+  useFocusEffect(returnToProfilePicker);
+  return null;
+}
+
+/**
+ * The router compares a parameter only when it is the whole route name. Without this layout the
+ * name is `member/[profileId]`, and a path to a sibling opens the current member's screen.
+ */
+export function MembersLayout(): ReactElement {
+  return <Stack screenOptions={STACK_OPTIONS} />;
+}
+
 export function MemberLayout(): ReactElement {
   const { profileId } = useLocalSearchParams<{ profileId: string }>();
   const member = useProfileSummaries().data?.find(({ profile }) => profile.id === profileId);
   if (!member || member.profile.isReadOnly) {
-    return <Redirect href="/" />;
+    return <ProfilePickerRedirect />;
   }
 
   return (

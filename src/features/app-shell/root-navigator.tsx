@@ -31,7 +31,7 @@ export function RootNavigator(): ReactElement {
       </Stack.Protected>
       <Stack.Protected guard={hasFamily && !isUnlocked}>
         <Stack.Screen name="index" options={MODE_OPTIONS} />
-        <Stack.Screen name="member/[profileId]" />
+        <Stack.Screen name="member" />
         <Stack.Screen name="pin/index" options={MODAL_OPTIONS} />
         <Stack.Screen name="pin/recover" />
       </Stack.Protected>

@@ -1,0 +1,1 @@
+export { MembersLayout as default } from '@/features/app-shell/member-layouts';
