@@ -1,10 +1,12 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { type Core, openCore } from '@/core/core';
 import { type AppStatus, getAppStatus } from '@/core/family/family-queries';
 import { listProfileSummaries } from '@/core/profiles/profile-summaries';
+import { getRefusal } from '@/core/refusal';
 import type { Services } from '@/core/services';
+import { reportCrash } from '@/core/telemetry/crash-report';
 import { checkpointTimers } from '@/core/timer/checkpoint-timers';
 
 import { getQueryOptions } from './core';
@@ -39,17 +41,26 @@ function addQueryRefresh(core: Core, queryClient: QueryClient): Core {
   };
 }
 
-/** Opens the database, brings it up to the current time and loads the first screen's data. */
-async function startRuntime(services: Services): Promise<Runtime> {
-  const queryClient = new QueryClient({
+function createQueryClient(services: Services): QueryClient {
+  function reportQueryError(error: unknown): void {
+    if (!getRefusal(error)) {
+      reportCrash(services, error);
+    }
+  }
+
+  return new QueryClient({
+    queryCache: new QueryCache({ onError: reportQueryError }),
     defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, retry: false } },
   });
+}
+
+/** Opens the database, brings it up to the current time and loads the first screen's data. */
+async function startRuntime(services: Services): Promise<Runtime> {
+  const queryClient = createQueryClient(services);
   const core = await openCore(services);
   try {
     await core.runCommand(checkpointTimers);
-    await queryClient.prefetchQuery(
-      getQueryOptions(core, 'profileSummaries', listProfileSummaries),
-    );
+    await queryClient.fetchQuery(getQueryOptions(core, 'profileSummaries', listProfileSummaries));
     const initialStatus = await core.runQuery(getAppStatus);
     return { core: addQueryRefresh(core, queryClient), queryClient, initialStatus };
   } catch (error) {

@@ -22,7 +22,12 @@ export function useEntitlementSync(): void {
     );
   }, [core, queryClient]);
 
-  useEffect(syncEntitlement, [syncEntitlement, familyId]);
+  useEffect(() => {
+    // Without this check, erasing would store the entitlement again in the empty database.
+    if (familyId !== undefined) {
+      syncEntitlement();
+    }
+  }, [syncEntitlement, familyId]);
   useEffect(
     () => core.services.billing.subscribeToUpdates(syncEntitlement),
     [core, syncEntitlement],

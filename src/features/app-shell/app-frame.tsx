@@ -12,6 +12,7 @@ import { SheetProvider } from '@/ui/overlays/sheet-provider';
 import { AppTheme } from './app-theme';
 import { BackgroundTasks } from './background-tasks';
 import { RootNavigator } from './root-navigator';
+import { StaleDataBanner } from './stale-data-banner';
 
 export function AppFrame(): ReactElement {
   const { themeName, family } = useAppStatus();
@@ -33,6 +34,7 @@ export function AppFrame(): ReactElement {
               <FeedbackProvider>
                 <SheetProvider>
                   <RootNavigator />
+                  <StaleDataBanner />
                 </SheetProvider>
               </FeedbackProvider>
             </TypingListenerContext>
