@@ -61,7 +61,7 @@ export function PrivacyScreen(): ReactElement {
       <PageIntro
         picture={<Illustration name="privacy" size={132} />}
         title="It all stays on this device"
-        message="No account, no ads, no cloud sync and no monitoring."
+        message="No account, ads, cloud sync or monitoring."
       />
     </LegalPage>
   );

@@ -24,7 +24,7 @@ export function CurrentSubscription(): ReactElement {
     <PaywallFrame
       headline="Your family has Premium"
       action={<RestoreButton />}
-      footer={
+      button={
         <Button
           label="Manage subscription"
           variant="secondary"

@@ -62,12 +62,20 @@ function PaywallHeader({ headline, action }: PaywallHeaderProps): ReactElement {
   );
 }
 
+interface PaywallFrameProps extends PaywallHeaderProps {
+  renewalTerms?: string;
+  /** Comes last in the footer, where an error toast does not cover it. */
+  button: ReactNode;
+  children: ReactNode;
+}
+
 /** The layout of every Paywall state. Close and the main button never scroll out of view. */
 export function PaywallFrame({
-  footer,
+  renewalTerms,
+  button,
   children,
   ...headerProps
-}: PaywallHeaderProps & { footer: ReactNode; children: ReactNode }): ReactElement {
+}: PaywallFrameProps): ReactElement {
   const styles = useStyles();
   const paddingBottom = useBottomInset();
 
@@ -77,7 +85,11 @@ export function PaywallFrame({
       <PaywallHeader {...headerProps} />
       <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
       <View style={[styles.footer, { paddingBottom }]}>
-        {footer}
+        {renewalTerms !== undefined && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {renewalTerms}
+          </Text>
+        )}
         <Row gap="md" justify="center">
           {LEGAL_LINKS.map(({ label, href }) => (
             <LinkButton
@@ -89,6 +101,7 @@ export function PaywallFrame({
             />
           ))}
         </Row>
+        {button}
       </View>
     </View>
   );
@@ -103,5 +116,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   compactTitle: { flex: 1 },
   content: { ...CONTENT_STYLE, flexGrow: 1, gap: spacing.sm, paddingVertical: spacing.sm },
-  footer: { ...CONTENT_STYLE, gap: spacing.xs, paddingTop: spacing.xxs },
+  footer: { ...CONTENT_STYLE, gap: spacing.xs, paddingTop: spacing.xs },
 }));

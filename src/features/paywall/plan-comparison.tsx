@@ -94,12 +94,13 @@ const styles = StyleSheet.create({
   // The rows spread into spare height, and close up when the prices need it.
   table: {
     flexGrow: 1,
-    maxHeight: 290,
+    maxHeight: 280,
     justifyContent: 'space-around',
     gap: spacing.xxs,
     paddingVertical: spacing.sm,
+    paddingLeft: 14,
     paddingRight: spacing.xs,
   },
-  freeCell: { width: 58 },
-  premiumCell: { width: 84 },
+  freeCell: { width: 52 },
+  premiumCell: { width: 80 },
 });

@@ -11,7 +11,6 @@ import { useCore } from '@/state/core';
 import { runDetached } from '@/state/run-detached';
 import { Banner } from '@/ui/components/banner';
 import { Button } from '@/ui/components/button';
-import { Text } from '@/ui/components/text';
 import { useScreenSize } from '@/ui/layout/dimensions';
 import { playHaptic } from '@/ui/motion/haptics';
 
@@ -68,21 +67,17 @@ export function PremiumOffer({ feature, onPurchasePending }: PremiumOfferProps):
     <PaywallFrame
       headline="Room for the whole family"
       action={<RestoreButton />}
-      footer={
-        <>
-          {product ? (
-            <SubscribeButton product={product} onPurchasePending={onPurchasePending} />
-          ) : (
-            <Button
-              label={productsQuery.isPending ? 'Asking the store…' : 'Try again'}
-              isBusy={productsQuery.isPending}
-              onPress={() => void productsQuery.refetch()}
-            />
-          )}
-          <Text variant="caption" color="textSecondary" align="center">
-            Renews until you cancel in your store account.
-          </Text>
-        </>
+      renewalTerms="Renews until you cancel it in the store."
+      button={
+        product ? (
+          <SubscribeButton product={product} onPurchasePending={onPurchasePending} />
+        ) : (
+          <Button
+            label={productsQuery.isPending ? 'Asking the store…' : 'Try again'}
+            isBusy={productsQuery.isPending}
+            onPress={() => void productsQuery.refetch()}
+          />
+        )
       }
     >
       {feature && <Banner {...PAYWALL_REASONS[feature]} />}

@@ -25,7 +25,7 @@ export function PurchaseOutcome({ status }: { status: keyof typeof OUTCOMES }): 
   useAnnouncement(OUTCOMES[status].title);
 
   return (
-    <PaywallFrame footer={<Button label="Continue" onPress={goBack} />}>
+    <PaywallFrame button={<Button label="Continue" onPress={goBack} />}>
       <EmptyState {...OUTCOMES[status]} />
     </PaywallFrame>
   );

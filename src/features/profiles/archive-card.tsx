@@ -64,7 +64,7 @@ export function ArchiveCard({ profile, isLastActive = false }: ArchiveCardProps)
         <ConfirmSheet
           title={`Archive ${profile.name}?`}
           leading={<Avatar profile={profile} />}
-          message={`${profile.name} won’t appear on the start screen or get a daily allowance. Minutes and history are kept. ${UNARCHIVE_NOTES[plan]}`}
+          message={`${profile.name} leaves the start screen and Review, and gets no daily allowance. Minutes and history are kept. ${UNARCHIVE_NOTES[plan]}`}
           confirmLabel="Archive"
           onConfirm={archiveAction.run}
           onClose={() => setIsConfirming(false)}

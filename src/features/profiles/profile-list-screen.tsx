@@ -17,7 +17,8 @@ import { Button } from '@/ui/components/button';
 import { ListCard } from '@/ui/components/card';
 import { IconTile } from '@/ui/components/icon-tile';
 import { ButtonRow } from '@/ui/components/list-row';
-import { Text } from '@/ui/components/text';
+import { PageIntro } from '@/ui/components/page-intro';
+import { Illustration } from '@/ui/illustrations/illustration';
 import { PageScreen } from '@/ui/layout/page-screen';
 import { Section } from '@/ui/layout/section';
 import { useFeedback } from '@/ui/overlays/feedback';
@@ -71,7 +72,11 @@ function ProfileList({ profiles }: { profiles: Profile[] }): ReactElement {
       {profiles.some(({ isReadOnly }) => isReadOnly) ? (
         <ProfileLimitBanner message="The others are read-only. Their minutes and history are safe." />
       ) : (
-        <Text color="textSecondary">Each profile has its own minutes, streak and timer.</Text>
+        <PageIntro
+          picture={<Illustration name="minutesArrived" size={132} />}
+          title="Who’s earning minutes?"
+          message="Everyone has their own bank, streak and timer."
+        />
       )}
       <ListCard>
         {activeProfiles.map((profile) => (

@@ -22,7 +22,7 @@ export function FamilyCard(): ReactElement {
       <Row gap="xs">
         <Column fill gap="sm">
           <Column>
-            <Text variant="headline" color="onSummary">
+            <Text variant={isNarrow ? 'heading' : 'headline'} color="onSummary">
               {name}
             </Text>
             <Text variant="caption" color="onSummarySecondary">

@@ -20,7 +20,7 @@ export function PrivacySettings(): ReactElement {
   return (
     <SettingsGroup
       title="Privacy"
-      footnote="Analytics covers three events: opening the Premium offer, subscribing and restoring. It never includes anything about your family."
+      footnote="Analytics is anonymous and covers three events: opening the Premium offer, subscribing and restoring. It never includes anything about your family."
     >
       <LinkRow
         title="Privacy statement"
@@ -30,7 +30,6 @@ export function PrivacySettings(): ReactElement {
       />
       <SwitchRow
         title="Subscription analytics"
-        caption="Anonymous and optional"
         leading={<SettingIcon icon={ChartBarIcon} tint="green" />}
         value={family.analyticsOptIn}
         onChange={analyticsAction.run}
