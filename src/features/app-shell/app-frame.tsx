@@ -5,7 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { useAppStatus } from '@/state/app-status';
 import { useParentMode } from '@/state/parent-mode';
-import { TypingListenerContext } from '@/ui/forms/input';
+import { InputListenerContext } from '@/ui/input-listener';
 import { FeedbackProvider } from '@/ui/overlays/feedback';
 import { SheetProvider } from '@/ui/overlays/sheet-provider';
 
@@ -30,14 +30,14 @@ export function AppFrame(): ReactElement {
       <GestureHandlerRootView>
         <KeyboardProvider>
           <View style={styles.root} onStartShouldSetResponderCapture={observeTouch}>
-            <TypingListenerContext value={recordInput}>
+            <InputListenerContext value={recordInput}>
               <FeedbackProvider>
                 <SheetProvider>
                   <RootNavigator />
                   <StaleDataBanner />
                 </SheetProvider>
               </FeedbackProvider>
-            </TypingListenerContext>
+            </InputListenerContext>
           </View>
         </KeyboardProvider>
       </GestureHandlerRootView>

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { type MemberNews, recordMemberVisit } from '@/core/profiles/member-news';
 import { getMascotStage } from '@/features/common/streak-display';
+import { useAppStatus } from '@/state/app-status';
 import { useCore } from '@/state/core';
 import { useMember } from '@/state/profiles';
 import { runDetached } from '@/state/run-detached';
@@ -19,6 +20,7 @@ function EarnedMinutes({ earnedMin }: { earnedMin: number }): ReactElement {
 /** Celebrates the minutes that were approved since the member's last visit, and returns the news. */
 export function useMemberNews(): MemberNews | null {
   const { services, runQuery } = useCore();
+  const { today } = useAppStatus();
   const { profile, streak } = useMember();
   const { showCelebration } = useFeedback();
   const [news, setNews] = useState<MemberNews | null>(null);
@@ -51,7 +53,7 @@ export function useMemberNews(): MemberNews | null {
       services,
       runQuery(recordMemberVisit, profile.id).then((loadedNews) => handleNews(loadedNews)),
     );
-  }, [services, runQuery, profile.id]);
+  }, [services, runQuery, profile.id, today]);
 
   return news;
 }

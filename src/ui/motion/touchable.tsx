@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, use, useState } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
+import { InputListenerContext } from '@/ui/input-listener';
 import { motion } from '@/ui/theme/tokens';
 
 import { playHaptic } from './haptics';
@@ -30,6 +31,7 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps): ReactElement {
+  const onInput = use(InputListenerContext);
   const [isPressed, setIsPressed] = useState(false);
   const isMotionReduced = useReducedMotion();
   const enabledOpacity = isPressed ? PRESSED_OPACITY : 1;
@@ -42,6 +44,7 @@ export function Touchable({
         if (role !== 'button') {
           playHaptic('selection');
         }
+        onInput?.();
         onPress();
       }}
       onPressIn={() => setIsPressed(true)}

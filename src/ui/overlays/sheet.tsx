@@ -68,9 +68,14 @@ export function Sheet({ title, caption, leading, onClose, children }: SheetProps
   useBackButton(onClose);
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
-    return () => Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      Keyboard.dismiss();
+      // The library never removes a sheet that is unmounted before its opening animation starts.
+      modal?.dismiss();
+    };
   }, []);
   useEffect(() => registerSheet?.(), [registerSheet]);
 
