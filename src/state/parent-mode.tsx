@@ -4,6 +4,7 @@ import {
   type ReactNode,
   useEffect,
   useMemo,
+  useRef,
   useState,
 } from 'react';
 
@@ -13,7 +14,11 @@ import { useRequiredContext } from './required-context';
 import { useServices } from './services';
 import { useAppStateChange } from './use-app-state-change';
 
-type ParentMode = ParentLock & { isUnlocked: boolean };
+interface ParentMode extends ParentLock {
+  isUnlocked: boolean;
+  /** For code that continues after an `await`, when the rendered `isUnlocked` may be stale. */
+  getIsUnlocked: () => boolean;
+}
 
 const ParentModeContext = createContext<ParentMode | null>(null);
 
@@ -25,8 +30,15 @@ export function ParentModeProvider({ children }: { children: ReactNode }): React
   const { clock } = useServices();
   const [isUnlocked, setIsUnlocked] = useState(false);
   const [parentLock] = useState(() => createParentLock(clock, setIsUnlocked));
-  const parentMode = useMemo(() => ({ ...parentLock, isUnlocked }), [parentLock, isUnlocked]);
+  const isUnlockedRef = useRef(isUnlocked);
+  const parentMode = useMemo(
+    () => ({ ...parentLock, isUnlocked, getIsUnlocked: () => isUnlockedRef.current }),
+    [parentLock, isUnlocked],
+  );
 
+  useEffect(() => {
+    isUnlockedRef.current = isUnlocked;
+  }, [isUnlocked]);
   useEffect(() => parentLock.lock, [parentLock]);
   useAppStateChange((status) => {
     if (status === 'background') {
