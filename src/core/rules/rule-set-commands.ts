@@ -7,19 +7,10 @@ import { requireUsableProfile } from '@/core/profiles/profile-queries';
 import { RefusalError, requireFound } from '@/core/refusal';
 import { parseInput } from '@/core/validation';
 
+import { findDuplicateRuleSet } from './duplicate-rule-set';
 import { listRuleSets } from './rule-book';
-import { isFamilyDefault, type RuleSet, type SpecialRange } from './rule-set';
+import { isFamilyDefault, type SpecialRange } from './rule-set';
 import { type RuleSetInput, ruleSetSchema } from './rule-set-schema';
-
-/** Only special rule sets can exist more than once for the same owner. */
-function isDuplicate(ruleSet: RuleSetInput, other: RuleSet): boolean {
-  return (
-    other.id !== ruleSet.id &&
-    other.dayType === ruleSet.dayType &&
-    other.dayType !== 'special' &&
-    other.profileId === ruleSet.profileId
-  );
-}
 
 /** An unchanged range keeps its `createdAt`, which decides between overlapping ranges. */
 function buildSpecialRanges(
@@ -51,7 +42,7 @@ export async function saveRuleSet(context: CommandContext, input: RuleSetInput):
       throw new RefusalError({ code: 'defaultRuleSetRequired' });
     }
   }
-  if (allRuleSets.some((other) => isDuplicate(ruleSet, other))) {
+  if (findDuplicateRuleSet(allRuleSets, ruleSet)) {
     throw new RefusalError({ code: 'duplicateRuleSet' });
   }
   if (ruleSet.profileId !== null) {
