@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { failStatements } from '@test/fault-injection';
 import { createTestFamily, type TestFamily } from '@test/test-family';
 
 let family: TestFamily;
@@ -38,13 +39,9 @@ describe('an afterCommit effect', () => {
   });
 
   it('does not run when COMMIT fails', async () => {
-    family.services.sqlStorage.onExecute = (sql) => {
-      if (sql === 'COMMIT') {
-        throw new Error('Disk full');
-      }
-    };
+    failStatements(family.services, /^COMMIT/);
 
-    await expect(runWithEffect(() => recordEvent('effect'))).rejects.toThrow('Disk full');
+    await expect(runWithEffect(() => recordEvent('effect'))).rejects.toThrow('disk I/O error');
     expect(events).toEqual([]);
   });
 

@@ -68,6 +68,15 @@ it('enforces foreign keys', async () => {
   );
 });
 
+it('closes the connection when a migration fails', async () => {
+  const connection = { execute: () => Promise.reject(new Error('Corrupt')), close: jest.fn() };
+  jest.spyOn(storage, 'openConnection').mockResolvedValue(connection);
+
+  await expect(openDatabase(storage)).rejects.toThrow('Corrupt');
+
+  expect(connection.close).toHaveBeenCalledTimes(1);
+});
+
 describe('erase', () => {
   beforeEach(() => database.transact((db) => insertDate(db, '2027-01-01')));
 

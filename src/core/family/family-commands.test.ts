@@ -1,5 +1,6 @@
 import { openCore } from '@/core/core';
 import { listRuleSets } from '@/core/rules/rule-book';
+import { failStatements } from '@test/fault-injection';
 import { catchRefusal } from '@test/refusals';
 import { createTestFamily } from '@test/test-family';
 import { createTestServices } from '@test/test-services';
@@ -37,15 +38,11 @@ describe('createFamily', () => {
 
   it('stores no family when its profile cannot be written', async () => {
     const services = createTestServices();
-    services.sqlStorage.onExecute = (sql) => {
-      if (sql.startsWith('insert into "Profile"')) {
-        throw new Error('Disk full');
-      }
-    };
+    failStatements(services, /^insert into "Profile"/);
 
     await expect(createTestFamily({ services })).rejects.toHaveProperty(
       'cause.message',
-      'Disk full',
+      'disk I/O error',
     );
 
     const core = await openCore(services);

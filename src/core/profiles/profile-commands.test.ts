@@ -50,6 +50,12 @@ it('refuses to archive the last active profile', async () => {
   expect(refusal).toEqual({ code: 'lastActiveProfile' });
 });
 
+it('refuses to unarchive an active profile without asking for Premium', async () => {
+  const refusal = await catchRefusal(family.runCommand(unarchiveProfile, family.profileId));
+
+  expect(refusal).toEqual({ code: 'alreadyHandled' });
+});
+
 describe('a second profile after a downgrade', () => {
   let profileId: string;
 

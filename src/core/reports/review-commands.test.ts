@@ -160,6 +160,17 @@ describe('undoReviews', () => {
     expect(await family.getReport(reportId)).toMatchObject({ status: 'approved' });
   });
 
+  it('makes a retry pending again without its comment', async () => {
+    await family.runCommand(requestRetry, reportId, 'Water too');
+
+    await runUndo();
+
+    expect(await family.getReport(reportId)).toMatchObject({
+      status: 'pending',
+      parentComment: null,
+    });
+  });
+
   it('refuses to make a retry pending above dailyLimit', async () => {
     await family.runCommand(requestRetry, reportId, 'Water too');
     await family.addReport(taskId);

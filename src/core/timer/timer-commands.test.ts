@@ -154,6 +154,14 @@ describe('a session of 30 minutes that starts at 23:50', () => {
     expect(await getSession()).toMatchObject({ state: 'running', remainingSec: 900 });
   });
 
+  it('is refunded to the new day if it is stopped after midnight', async () => {
+    await family.advanceTime({ minutes: 10 });
+
+    await family.runCommand(stopTimer, profileId);
+
+    expect(await family.getBalance()).toMatchObject({ todayMin: 15, day: '2027-01-05' });
+  });
+
   it('is refunded to the closing day before the carry-over if it is paused', async () => {
     await family.runCommand(pauseTimer, profileId);
 
