@@ -90,7 +90,7 @@ export function PaywallFrame({
             {renewalTerms}
           </Text>
         )}
-        <Row gap="md" justify="center">
+        <Row gap="md" justify="center" style={styles.links}>
           {LEGAL_LINKS.map(({ label, href }) => (
             <LinkButton
               key={href}
@@ -117,4 +117,6 @@ const useStyles = createStyles(({ colors }) => ({
   compactTitle: { flex: 1 },
   content: { ...CONTENT_STYLE, flexGrow: 1, gap: spacing.sm, paddingVertical: spacing.sm },
   footer: { ...CONTENT_STYLE, gap: spacing.xs, paddingTop: spacing.xs },
+  // Keeps the touch targets of the links clear of the purchase button.
+  links: { marginBottom: spacing.xxs },
 }));
