@@ -1,9 +1,6 @@
 import { saveEntitlement } from '@/core/billing/entitlement';
 import { updateSettings } from '@/core/family/family-commands';
 import { transferMinutes } from '@/core/ledger/transfers';
-import { requireFound } from '@/core/refusal';
-import { listOpenRewardRequests } from '@/core/rewards/reward-queries';
-import { requestReward } from '@/core/rewards/reward-requests';
 import { pauseTimer, startTimer } from '@/core/timer/timer-commands';
 import { createTestFamily } from '@test/test-family';
 
@@ -38,9 +35,7 @@ export async function createFixture() {
   const taskId = await family.addTask({ dailyLimit: 3 });
   const reportId = await family.addReport(taskId, { photoUri: services.photos.addPhoto() });
   const rewardId = await family.addReward();
-  await runCommand(requestReward, profileId, rewardId);
-  const [request] = await family.runQuery(listOpenRewardRequests);
-  const requestId = requireFound(request).id;
+  const requestId = await family.addRewardRequest(rewardId);
 
   return { family, profileId, siblingId, transferId, taskId, reportId, rewardId, requestId };
 }

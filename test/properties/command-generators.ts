@@ -32,7 +32,7 @@ function pickPin(input: RandomInput) {
 }
 
 function pickReportDetails(input: RandomInput) {
-  const photoUri = input.pickBoolean() ? input.services.photos.addPhoto() : null;
+  const photoUri = input.pickBoolean(80) ? input.services.photos.addPhoto() : null;
   return { quantity: pickNumber(input, 3), note: pickText(input), photoUri };
 }
 
@@ -150,7 +150,11 @@ export const COMMAND_GENERATORS: {
   submitReport: (input) => [{ ...pickReportIds(input), ...pickReportDetails(input) }],
   resubmitReport: (input) => [input.pickReportId('retry'), pickReportDetails(input)],
   deleteReport: (input) => [input.pickReportId('pending', 'retry')],
-  removeReportPhoto: (input) => [input.pickReportId('approved', 'partial')],
+  removeReportPhoto: (input) => [
+    input.pickId(input.snapshot.reports, ({ photoUri, awardedMin }) =>
+      Boolean(photoUri && awardedMin),
+    ),
+  ],
   removeOldPhotos: (input) => [input.pickOne(['week', 'month'])],
   approveReports: (input) => [
     Array.from({ length: input.pickOne([1, 1, 2]) }, () => input.pickReportId('pending')),

@@ -20,6 +20,7 @@ const GROUP_COUNT = 90;
 const RELATED_STEP_NAMES: StepName[][] = [
   ['saveTask', 'submitReport', 'submitReport', 'approveReportPartially', 'approveReports'],
   ['submitReport', 'requestRetry', 'advanceHours', 'resubmitReport', 'undoReviews'],
+  ['importPack', 'submitReport', 'approveReports', 'removeOldPhotos', 'removeReportPhoto'],
   ['saveTask', 'logTask', 'logTask', 'logTask', 'transferMinutes'],
   ['adjustMinutes', 'transferMinutes', 'adjustMinutes', 'undoTransfer'],
   ['saveReward', 'requestReward', 'declineReward', 'requestReward', 'undoRewardDecision'],
