@@ -4,6 +4,7 @@ import { familySpaces } from '@/core/database/schema';
 import { findFamily } from '@/core/family/family-queries';
 import { hashCredentials } from '@/core/pin/hash-credentials';
 import { type Credentials, credentialsSchema } from '@/core/pin/pin-schema';
+import { clearMemberVisit } from '@/core/profiles/member-news';
 import { listProfiles } from '@/core/profiles/profile-queries';
 import { RefusalError } from '@/core/refusal';
 import { clearReportDraft } from '@/core/reports/report-draft';
@@ -54,7 +55,7 @@ async function clearDeviceState(context: CommandContext): Promise<void> {
     await syncTimerNotifications({ ...context, afterCommit }, { ...session, state: 'stopped' });
   }
   for (const profile of await listProfiles(context)) {
-    afterCommit(() => services.keyValueStorage.removeItem(`visit.${profile.id}`));
+    afterCommit(() => clearMemberVisit(services, profile.id));
   }
   afterCommit(() => clearReportDraft(services));
   afterCommit(() => services.files.deleteExports());

@@ -8,6 +8,8 @@ import type { ReadableFile } from '@/core/services/files';
 
 // The fixed size of each record, and the byte offsets of the fields that are read from it.
 const END_RECORD = { size: 22, directorySize: 12, directoryOffset: 16, commentLength: 20 };
+const ZIP64_LOCATOR = { size: 20, endRecordOffset: 8 };
+const ZIP64_END_RECORD = { size: 56, directorySize: 40, directoryOffset: 48 };
 const LOCAL_HEADER = { size: 30, nameLength: 26, extraLength: 28 };
 const DIRECTORY_HEADER = {
   size: 46,
@@ -24,6 +26,7 @@ const DIRECTORY_HEADER = {
 const END_RECORD_SIGNATURE = 0x06054b50;
 const DIRECTORY_HEADER_SIGNATURE = 0x02014b50;
 const MAX_COMMENT_LENGTH = 0xffff;
+const ZIP64_PLACEHOLDER = 0xffffffff;
 const STORED_METHOD = 0;
 // DEFLATE expands at most 1,032 times, so one chunk yields at most about 8 MB.
 const INFLATE_CHUNK_BYTES = 8192;
@@ -53,6 +56,19 @@ export async function startsWithEntry(file: ReadableFile, entryName: string): Pr
   return strFromU8(bytes.subarray(LOCAL_HEADER.size)) === entryName;
 }
 
+function readDirectoryRange(record: Uint8Array, layout: typeof ZIP64_END_RECORD): ByteRange {
+  return {
+    offset: readUint(record, layout.directoryOffset, 4),
+    sizeBytes: readUint(record, layout.directorySize, 4),
+  };
+}
+
+/** For more than 65,535 entries. In a file below 4 GiB, a 64-bit field fits in its low 4 bytes. */
+async function findZip64Directory(file: ReadableFile, locator: Uint8Array): Promise<ByteRange> {
+  const recordOffset = readUint(locator, ZIP64_LOCATOR.endRecordOffset, 4);
+  return readDirectoryRange(await file.read(recordOffset, ZIP64_END_RECORD.size), ZIP64_END_RECORD);
+}
+
 /** Returns `null` when `file` does not end as a ZIP file does. */
 export async function findCentralDirectory(file: ReadableFile): Promise<ByteRange | null> {
   const tailLength = Math.min(file.sizeBytes, END_RECORD.size + MAX_COMMENT_LENGTH);
@@ -64,10 +80,10 @@ export async function findCentralDirectory(file: ReadableFile): Promise<ByteRang
       readUint(tail, offset, 4) === END_RECORD_SIGNATURE &&
       readUint(tail, offset + END_RECORD.commentLength, 2) === trailingLength
     ) {
-      return {
-        offset: readUint(tail, offset + END_RECORD.directoryOffset, 4),
-        sizeBytes: readUint(tail, offset + END_RECORD.directorySize, 4),
-      };
+      const directory = readDirectoryRange(tail.subarray(offset), END_RECORD);
+      return Object.values(directory).includes(ZIP64_PLACEHOLDER)
+        ? findZip64Directory(file, tail.subarray(offset - ZIP64_LOCATOR.size))
+        : directory;
     }
   }
   return null;

@@ -3,13 +3,14 @@ import { z } from 'zod';
 
 import type { CommandContext, Context } from '@/core/context';
 import { reports } from '@/core/database/schema';
+import { deletePhotoAfterCommit } from '@/core/reports/report-commands';
 import type { StoredPhoto } from '@/core/services/photos';
 import { addDays, addMonths, type Day } from '@/core/time/day';
 import { parseInput } from '@/core/validation';
 
 import { getReportPhotoNames, listReportPhotos, sumSizeBytes } from './report-photos';
 
-const PHOTO_AGES = ['year', 'threeMonths', 'month', 'week'] as const;
+export const PHOTO_AGES = ['year', 'threeMonths', 'month', 'week'] as const;
 export type PhotoAge = (typeof PHOTO_AGES)[number];
 
 const photoAgeSchema = z.enum(PHOTO_AGES, 'Choose which photos to remove.');
@@ -20,8 +21,8 @@ export interface PhotoTotal {
 }
 
 export interface PhotoUsage extends PhotoTotal {
-  /** What `removeOldPhotos` would remove for each age, from the highest age to the lowest. */
-  removableTotals: (PhotoTotal & { age: PhotoAge })[];
+  /** What `removeOldPhotos` would remove. */
+  removableByAge: Record<PhotoAge, PhotoTotal>;
 }
 
 /** A pending or retry report keeps its photo, because a parent has yet to decide on it. */
@@ -45,23 +46,30 @@ function calculateTotal(photos: StoredPhoto[]): PhotoTotal {
 
 export async function getPhotoUsage(context: Context): Promise<PhotoUsage> {
   const photos = await listReportPhotos(context);
-  const removableTotals: PhotoUsage['removableTotals'] = [];
-  for (const age of PHOTO_AGES) {
+
+  async function getRemovableTotal(age: PhotoAge): Promise<PhotoTotal> {
     const names = await getReportPhotoNames(context, buildRemovableCondition(context.today, age));
-    const removablePhotos = photos.filter(({ fileName }) => names.has(fileName));
-    removableTotals.push({ age, ...calculateTotal(removablePhotos) });
+    return calculateTotal(photos.filter(({ fileName }) => names.has(fileName)));
   }
-  return { ...calculateTotal(photos), removableTotals };
+
+  return {
+    ...calculateTotal(photos),
+    removableByAge: {
+      year: await getRemovableTotal('year'),
+      threeMonths: await getRemovableTotal('threeMonths'),
+      month: await getRemovableTotal('month'),
+      week: await getRemovableTotal('week'),
+    },
+  };
 }
 
 /** Removes the photos of the reviewed reports that are older than `age`. The reports stay. */
 export async function removeOldPhotos(context: CommandContext, age: PhotoAge): Promise<void> {
-  const { db, services, today, afterCommit } = context;
+  const { db, today } = context;
   const condition = buildRemovableCondition(today, parseInput(photoAgeSchema, age));
   const fileNames = await getReportPhotoNames(context, condition);
   await db.update(reports).set({ photoUri: null }).where(condition);
   for (const fileName of fileNames) {
-    // A file that cannot be deleted now is an orphan, which the next launch removes.
-    afterCommit(() => services.photos.deletePhoto(fileName).catch(() => undefined));
+    deletePhotoAfterCommit(context, fileName);
   }
 }
