@@ -1,0 +1,56 @@
+import { useEffect, useRef, useState } from 'react';
+
+import type { ProgressListener } from '@/core/backup/progress';
+import { useParentMode } from '@/state/parent-mode';
+
+export interface Progress {
+  /** `null` while no task runs. */
+  percent: number | null;
+  /** Resolves to `null` when the task was cancelled. */
+  runTask: <Result>(
+    task: (onProgress: ProgressListener) => Promise<Result>,
+  ) => Promise<{ result: Result } | null>;
+  cancelTask: () => void;
+}
+
+class CancellationError extends Error {}
+
+/** Runs a long task with a visible percentage. Unmounting cancels it, and so does locking. */
+export function useProgress(): Progress {
+  const { recordInput } = useParentMode();
+  const [percent, setPercent] = useState<number | null>(null);
+  const controllerRef = useRef<AbortController>(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  async function reportProgress(fraction: number, signal: AbortSignal): Promise<void> {
+    setPercent(Math.floor(fraction * 100));
+    recordInput();
+    // File calls are synchronous, so only a timeout lets a frame render and a tap arrive.
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    // React Native's AbortSignal has no `throwIfAborted`.
+    if (signal.aborted) {
+      throw new CancellationError(`The task was cancelled at fraction ${fraction}`);
+    }
+  }
+
+  return {
+    percent,
+    async runTask(task) {
+      const controller = new AbortController();
+      controllerRef.current = controller;
+      setPercent(0);
+      try {
+        return { result: await task((fraction) => reportProgress(fraction, controller.signal)) };
+      } catch (error) {
+        if (error instanceof CancellationError) {
+          return null;
+        }
+        throw error;
+      } finally {
+        setPercent(null);
+      }
+    },
+    cancelTask: () => controllerRef.current?.abort(),
+  };
+}
