@@ -15,6 +15,7 @@ export interface ListRowProps {
   title: string;
   titleColor?: ColorRole;
   caption?: string;
+  maxCaptionLineCount?: number;
   leading?: ReactNode;
   /** Moves under the text when the system text size is large. */
   trailing?: ReactNode;
@@ -26,6 +27,7 @@ export function ListRow({
   title,
   titleColor,
   caption,
+  maxCaptionLineCount,
   leading,
   trailing,
   accessory,
@@ -41,7 +43,7 @@ export function ListRow({
             {title}
           </Text>
           {Boolean(caption) && (
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" numberOfLines={maxCaptionLineCount}>
               {caption}
             </Text>
           )}
