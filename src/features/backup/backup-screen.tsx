@@ -117,7 +117,7 @@ export function BackupScreen(): ReactElement {
       <PageIntro
         picture={errorMessage === undefined && <Illustration name="backup" size={160} />}
         title="Keep a safe copy"
-        message="Everything your family does stays on this device. Nothing is stored anywhere else."
+        message="Your family’s minutes live on this device. Nothing is stored anywhere else."
       />
       <BackupFacts />
     </PageScreen>

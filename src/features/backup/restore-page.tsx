@@ -53,7 +53,7 @@ export function RestorePage({ restore, onContinue }: RestorePageProps): ReactEle
       ) : (
         <EmptyState
           illustration="backup"
-          title="Pick up where you left off"
+          title="Bring it all back"
           message="Choose the file made by “Save a backup”. You’ll see what’s in it first."
         />
       )}
