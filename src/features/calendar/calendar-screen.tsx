@@ -3,13 +3,12 @@ import { type ReactElement, useState } from 'react';
 import type { RuleBook } from '@/core/rules/select-rule-set';
 import type { DayRange } from '@/core/time/day';
 import { AllowanceOffer } from '@/features/common/calendar/allowance-offer';
-import { SelectionSummary } from '@/features/common/calendar/selection-summary';
+import { SelectionFooter } from '@/features/common/calendar/selection-summary';
 import { useRangeSelection } from '@/features/common/calendar/use-range-selection';
 import { PageFallback } from '@/features/common/query-view';
 import { useAppStatus } from '@/state/app-status';
 import { useRuleBook } from '@/state/rules';
 import { Button } from '@/ui/components/button';
-import { Card } from '@/ui/components/card';
 import { EmptyState } from '@/ui/components/empty-state';
 import { PageScreen } from '@/ui/layout/page-screen';
 import { Section } from '@/ui/layout/section';
@@ -24,13 +23,12 @@ function EditableCalendar({ ruleBook }: { ruleBook: RuleBook }): ReactElement {
   const [editedRange, setEditedRange] = useState<DayRange>();
   const { range } = selection;
   const footer = range && (
-    <Card>
-      <SelectionSummary selection={selection} />
+    <SelectionFooter selection={selection}>
       <Button
         label={range.startDay === range.endDay ? 'Change this day' : 'Change these days'}
         onPress={() => setEditedRange(range)}
       />
-    </Card>
+    </SelectionFooter>
   );
 
   return (

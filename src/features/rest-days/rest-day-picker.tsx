@@ -20,7 +20,7 @@ interface RestDayPickerProps {
   onChange: (range: DayRange, isRestDay: boolean) => void;
 }
 
-/** Switches for yesterday and today, above the grid for any other day. */
+/** A switch for yesterday, above the grid for any other day. */
 export function RestDayPicker({
   selectableRange,
   selection,
@@ -28,8 +28,8 @@ export function RestDayPicker({
   listRestingNames,
   onChange,
 }: RestDayPickerProps): ReactElement {
-  const { today } = useAppStatus();
-  const { formatDay, formatRelativeDay } = useDateFormatter();
+  const yesterday = addDays(useAppStatus().today, -1);
+  const { formatDay } = useDateFormatter();
 
   function getDayNote(day: Day): DayNote {
     const names = listRestingNames(day);
@@ -47,22 +47,12 @@ export function RestDayPicker({
   return (
     <>
       <ListCard>
-        {[addDays(today, -1), today].map((day) => {
-          const names = listRestingNames(day);
-          const isRestDay = names.length === profileCount;
-          return (
-            <SwitchRow
-              key={day}
-              title={formatRelativeDay(day, 'long')}
-              caption={joinCaption(
-                formatDay(day, 'medium'),
-                names.length > 0 && (isRestDay ? 'rest day' : `only ${formatList(names)}`),
-              )}
-              value={isRestDay}
-              onChange={(value) => onChange({ startDay: day, endDay: day }, value)}
-            />
-          );
-        })}
+        <SwitchRow
+          title="Yesterday"
+          caption={joinCaption(formatDay(yesterday, 'medium'), getDayNote(yesterday).label)}
+          value={listRestingNames(yesterday).length === profileCount}
+          onChange={(isRestDay) => onChange({ startDay: yesterday, endDay: yesterday }, isRestDay)}
+        />
       </ListCard>
       <MonthGrid
         selectedRange={selection.range}
@@ -72,7 +62,8 @@ export function RestDayPicker({
         getDayNote={getDayNote}
       />
       <Text variant="caption" color="textSecondary">
-        Tap a day, or the first and last of several. Allowances and tasks stay as they are.
+        Tap any day, past or future, or the first and last of several. Allowances and tasks stay as
+        they are.
         {profileCount > 1 && ' A number shows how many are resting when it isn’t everyone.'}
       </Text>
     </>

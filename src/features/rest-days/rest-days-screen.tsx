@@ -4,7 +4,7 @@ import { formatCount } from '@/core/format/quantities';
 import type { RestDaysByProfileId } from '@/core/streaks/family-rest-days';
 import { setRestDays } from '@/core/streaks/rest-days';
 import { addDays, type Day, type DayRange, listDays } from '@/core/time/day';
-import { SelectionSummary } from '@/features/common/calendar/selection-summary';
+import { SelectionFooter } from '@/features/common/calendar/selection-summary';
 import { useRangeSelection } from '@/features/common/calendar/use-range-selection';
 import { ProfileChips } from '@/features/common/profile-chips';
 import { PageFallback } from '@/features/common/query-view';
@@ -14,7 +14,6 @@ import { useCore } from '@/state/core';
 import { useUsableProfiles } from '@/state/profiles';
 import { useRestDays } from '@/state/rules';
 import { Button } from '@/ui/components/button';
-import { Card } from '@/ui/components/card';
 import { Text } from '@/ui/components/text';
 import { PageScreen } from '@/ui/layout/page-screen';
 import { Row } from '@/ui/layout/stacks';
@@ -82,21 +81,18 @@ function RestDaysEditor({ selectableRange, restDays }: RestDaysEditorProps): Rea
 
   const { range } = selection;
   const footer = range && (
-    <Card>
-      <SelectionSummary selection={selection} />
+    <SelectionFooter selection={selection}>
       <RangeButtons
         restingCounts={listDays(range).map((day) => listRestingNames(day).length)}
         profileCount={profiles.length}
         onChange={(isRestDay) => changeAction.run(range, isRestDay)}
       />
-    </Card>
+    </SelectionFooter>
   );
 
   return (
     <PageScreen title="Rest days" footer={footer}>
-      <Text color="textSecondary">
-        Ill or away? A rest day keeps a streak going, even if you mark it afterwards.
-      </Text>
+      <Text color="textSecondary">Unwell or away? A rest day keeps a streak going.</Text>
       <ProfileChips
         label="Who is resting?"
         role="radio"

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { joinCaption } from '@/core/format/phrases';
 import { formatCount } from '@/core/format/quantities';
@@ -16,10 +17,10 @@ export function StreakCard({ profileIds }: { profileIds: string[] }): ReactEleme
   const isCompact = summaries.length > 1;
 
   return (
-    <SummaryCard aria-live="polite" style={{ padding: spacing.md }}>
+    <SummaryCard aria-live="polite" style={styles.card}>
       {summaries.map(({ profile, streak }) => (
-        <Row key={profile.id} gap="sm" accessible>
-          <Mascot stage={getMascotStage(streak.current)} size={isCompact ? 40 : 64} />
+        <Row key={profile.id} gap={isCompact ? 'xxs' : 'sm'} accessible style={styles.member}>
+          <Mascot stage={getMascotStage(streak.current)} size={isCompact ? 32 : 56} />
           <Column fill>
             <Text variant="caption" color="onSummarySecondary">
               {joinCaption(
@@ -27,7 +28,7 @@ export function StreakCard({ profileIds }: { profileIds: string[] }): ReactEleme
                 streak.best > streak.current && `best ${formatCount(streak.best, 'day')}`,
               )}
             </Text>
-            <Text variant={isCompact ? 'rowTitle' : 'headline'} color="onSummary">
+            <Text variant={isCompact ? 'label' : 'headline'} color="onSummary">
               {describeStreak(streak.current)}
             </Text>
           </Column>
@@ -36,3 +37,8 @@ export function StreakCard({ profileIds }: { profileIds: string[] }): ReactEleme
     </SummaryCard>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.sm },
+  member: { flexBasis: '45%', flexGrow: 1 },
+});

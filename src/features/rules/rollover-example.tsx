@@ -84,7 +84,7 @@ export function RolloverExample({ rules, hasOtherRuleSets }: RolloverExampleProp
         <LegendRow label="Carried over" minutes={rollover.carriedMin} color="accentStrong" />
         <LegendRow label="Allowance" minutes={rollover.allowanceMin} color="primary" />
         {rollover.toBankMin > 0 && (
-          <LegendRow label="Goes to the bank" minutes={rollover.toBankMin} color="text" />
+          <LegendRow label="Goes to the bank" minutes={rollover.toBankMin} color="controlBorder" />
         )}
         {rollover.expiredMin > 0 && (
           <LegendRow label="Expires" minutes={rollover.expiredMin} color="controlBorder" />

@@ -1,7 +1,7 @@
 import { createDateFormatter } from '@/core/format/date-formatter';
 import { buildRuleSet } from '@test/builders';
 
-import { describeDays, describeDeletion } from './rule-captions';
+import { describeDays, describeDeletion, describePrecedence } from './rule-captions';
 
 const formatter = createDateFormatter(
   { languageTag: 'en-GB', regionCode: 'GB', firstWeekday: 1, uses24HourClock: true },
@@ -21,6 +21,20 @@ describe('describeDays', () => {
     expect(describeDays(buildRuleSet({ dayType: 'special', specialRanges }), formatter)).toBe(
       '1 Feb to 5 Feb, 1 Mar to 5 Mar and 2 more',
     );
+  });
+});
+
+describe('describePrecedence', () => {
+  const profileDefault = buildRuleSet({ dayType: 'default', profileId: 'theo' });
+
+  it('names the family rule sets that take precedence', () => {
+    const ruleSets = [buildRuleSet({ name: 'Lazy days', dayType: 'weekend' })];
+
+    expect(describePrecedence(profileDefault, ruleSets)).toContain('don’t replace “Lazy days”');
+  });
+
+  it('returns undefined when the family has only its default rule set', () => {
+    expect(describePrecedence(profileDefault, [buildRuleSet()])).toBeUndefined();
   });
 });
 

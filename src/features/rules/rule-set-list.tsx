@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { type ReactElement, useState } from 'react';
 
-import { formatList, joinCaption } from '@/core/format/phrases';
+import { joinCaption } from '@/core/format/phrases';
 import type { Profile } from '@/core/profiles/profile';
 import type { RuleSet } from '@/core/rules/rule-set';
 import { type RuleBook, selectRuleSet } from '@/core/rules/select-rule-set';
@@ -18,7 +18,7 @@ import { Tag } from '@/ui/components/tag';
 import { Section } from '@/ui/layout/section';
 
 import { ReadOnlyRulesSheet } from './read-only-rules-sheet';
-import { describeDays } from './rule-captions';
+import { describeDays, describeMembers } from './rule-captions';
 import { RuleSummary } from './rule-summary';
 
 function openEditor(ruleSet: RuleSet): void {
@@ -42,7 +42,7 @@ function ActiveRuleSetCard({ ruleSet, members }: RuleSetUsage): ReactElement {
         title={ruleSet.name}
         caption={joinCaption(
           describeDays(ruleSet, dateFormatter),
-          !isForEveryone && `for ${formatList(members.map(({ name }) => name))}`,
+          !isForEveryone && describeMembers(members.map(({ name }) => name)),
         )}
         trailing={<ActionLabel label="Edit" />}
         onPress={() => openEditor(ruleSet)}

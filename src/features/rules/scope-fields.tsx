@@ -9,6 +9,7 @@ import { useUsableProfiles } from '@/state/profiles';
 import { Banner } from '@/ui/components/banner';
 import { FormTextField } from '@/ui/forms/form-fields';
 
+import { describePrecedence } from './rule-captions';
 import { suggestName } from './rule-set-drafts';
 import { SpecialRangesField } from './special-ranges-field';
 
@@ -25,6 +26,7 @@ export function ScopeFields({ form, ruleSets }: ScopeFieldsProps): ReactElement 
   const { id, dayType } = form.getValues();
   const scope = { id, dayType, profileId: profileId.value };
   const duplicate = findDuplicateRuleSet(ruleSets, scope);
+  const precedenceNote = describePrecedence(scope, ruleSets);
 
   function getSuggestedName(ownerId: string | null): string {
     const owner = profiles.find((profile) => profile.id === ownerId);
@@ -56,6 +58,7 @@ export function ScopeFields({ form, ruleSets }: ScopeFieldsProps): ReactElement 
           message={`Edit “${duplicate.name}” instead, or choose someone else.`}
         />
       )}
+      {!duplicate && precedenceNote !== undefined && <Banner message={precedenceNote} />}
       <FormTextField
         control={control}
         name="name"

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { formatCount } from '@/core/format/quantities';
 import { countDaysBetween } from '@/core/time/day';
 import { useDateFormatter } from '@/state/app-status';
+import { Divider } from '@/ui/components/card';
 import { LinkButton } from '@/ui/components/link-button';
 import { Text } from '@/ui/components/text';
 import { Column, Row } from '@/ui/layout/stacks';
@@ -33,5 +34,21 @@ export function SelectionSummary({ selection }: { selection: RangeSelection }): 
       </Column>
       {range && <LinkButton label="Clear" onPress={clearRange} />}
     </Row>
+  );
+}
+
+interface SelectionFooterProps {
+  selection: RangeSelection;
+  /** The buttons that act on the selected days. */
+  children: ReactNode;
+}
+
+export function SelectionFooter({ selection, children }: SelectionFooterProps): ReactElement {
+  return (
+    <>
+      <Divider />
+      <SelectionSummary selection={selection} />
+      {children}
+    </>
   );
 }
