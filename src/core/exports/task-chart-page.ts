@@ -23,13 +23,15 @@ const WEEKDAY_ROW_HEIGHT_PT = 30;
 const GROUP_ROW_HEIGHT_PT = 20;
 /** A short list is filled up to this length with rows to write in by hand. */
 const MIN_ROW_COUNT = 9;
+const MAX_LARGE_TITLE_LENGTH = 20;
 
 export const CHART_CSS = `
   header { display: flex; align-items: center; gap: 12pt; height: ${HEADER_HEIGHT_PT}pt;
     padding: 0 18pt 0 12pt; border-radius: 20pt; background: var(--tint); color: var(--secondary); }
   header img { width: 66pt; }
   header div { flex: 1; }
-  h1 { max-height: 56pt; overflow: hidden; font-size: 25pt; line-height: 28pt; }
+  h1 { max-height: 57pt; overflow: hidden; font-size: 25pt; line-height: 28pt; }
+  h1.long { font-size: 16pt; line-height: 19pt; }
   .date { width: 120pt; padding-top: 18pt; border-bottom: 1pt solid; }
   th, td { padding: 0; }
   thead th { height: ${WEEKDAY_ROW_HEIGHT_PT}pt; color: var(--primary); font-size: 10.5pt; white-space: nowrap; }
@@ -114,8 +116,8 @@ export function buildChartPage(
     <header>
       ${buildImage(chart.imagesById.get(chart.profileId))}
       <div>
-        <h1>${escapeHtml(chart.title)}</h1>
-        <p>Colour a circle each time you finish a task.</p>
+        <h1 class="${chart.title.length > MAX_LARGE_TITLE_LENGTH ? 'long' : ''}">${escapeHtml(chart.title)}</h1>
+        <p>Colour the circle when you finish a task.</p>
       </div>
       <p class="date">Week of</p>
     </header>

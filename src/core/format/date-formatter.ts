@@ -36,6 +36,7 @@ export interface DateFormatter {
 export function createDateFormatter(locale: Locale, timeZone: string, today: Day): DateFormatter {
   // Constructing an `Intl.DateTimeFormat` for each row of a list would drop frames.
   const formatsByOptions = new Map<string, Intl.DateTimeFormat>();
+  let timeFormat: Intl.DateTimeFormat | undefined;
   const relativeNames = {
     [addDays(today, -1)]: 'Yesterday',
     [today]: 'Today',
@@ -73,7 +74,11 @@ export function createDateFormatter(locale: Locale, timeZone: string, today: Day
     formatMonthName: (day, month) => formatInstant(Date.parse(day), { month }),
     formatWeekday: (weekday, width) =>
       formatInstant(Date.parse(addDays(REFERENCE_SUNDAY, weekday)), { weekday: width }),
-    formatTime: (instant) => formatInstant(instant, { ...timeOptions, timeZone }),
+    formatTime(instant) {
+      // An export formats one time per row, and building the key of `formatInstant` would slow it.
+      timeFormat ??= new Intl.DateTimeFormat(locale.languageTag, { ...timeOptions, timeZone });
+      return timeFormat.format(instant);
+    },
     formatHour: (hour) => formatInstant(hour * MS_PER_HOUR, timeOptions),
   };
 }

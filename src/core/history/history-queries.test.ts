@@ -155,6 +155,23 @@ describe('getHistoryPage', () => {
 
     expect((await family.runQuery(getHistoryPage, {}, 2)).nextCursor).toBeNull();
   });
+
+  it.each<[HistoryFilter, string]>([
+    [{}, 'LedgerEntry_day'],
+    [{ typeGroup: 'rewards' }, 'LedgerEntry_type_day'],
+    [{ profileId: 'archived' }, 'LedgerEntry_profileId_day'],
+  ])('searches %j with the index %s', async (filter, expectedIndexName) => {
+    const family = await createTestFamily({ plan: 'premium' });
+    const { sqlStorage } = family.services;
+    const statements: string[] = [];
+    sqlStorage.onExecute = (sql) => statements.push(sql);
+    await listRows(family, filter);
+    const connection = await sqlStorage.openConnection();
+
+    const queryPlan = await connection.execute(`EXPLAIN QUERY PLAN ${statements.at(-1)}`);
+
+    expect(queryPlan.join()).toContain(`SEARCH LedgerEntry USING INDEX ${expectedIndexName}`);
+  });
 });
 
 describe('countHistoryRows', () => {

@@ -42,7 +42,7 @@ export function ActivityFeed(): ReactElement {
           ) : (
             <ListCard>
               {rows.map((row) => (
-                <ActivityRow key={row.sequence} row={row} hasAvatar onPress={setOpenRow} />
+                <ActivityRow key={row.sequence} row={row} isInFeed onPress={setOpenRow} />
               ))}
             </ListCard>
           )

@@ -11,7 +11,7 @@ import { useProfiles } from '@/state/profiles';
 import { Avatar } from '@/ui/components/avatar';
 import { IconTile } from '@/ui/components/icon-tile';
 import { Chip } from '@/ui/forms/chip';
-import { Row } from '@/ui/layout/stacks';
+import { ChipScroller } from '@/ui/forms/chip-scroller';
 import { OptionSheet } from '@/ui/overlays/option-sheet';
 
 import { DEFAULT_PERIOD, describePeriod, type HistorySelection } from './history-selection';
@@ -150,10 +150,7 @@ function PeriodFilter({ selection, onChange }: FilterProps): ReactElement {
           minDay={getHistoryStartDay(plan, today) ?? undefined}
           maxDay={today}
           confirmLabel="Show these days"
-          onConfirm={(range) => {
-            setOpenSheet(null);
-            onChange({ ...selection, period: range });
-          }}
+          onConfirm={(range) => onChange({ ...selection, period: range })}
           onClose={() => setOpenSheet(null)}
         />
       )}
@@ -163,10 +160,10 @@ function PeriodFilter({ selection, onChange }: FilterProps): ReactElement {
 
 export function FilterChips(props: FilterProps): ReactElement {
   return (
-    <Row wrap gap="xs">
+    <ChipScroller>
       <ProfileFilter {...props} />
       <TypeFilter {...props} />
       <PeriodFilter {...props} />
-    </Row>
+    </ChipScroller>
   );
 }

@@ -50,6 +50,20 @@ describe('History', () => {
     expect(screen.getByRole('button', { name: REVIEW_ROW_NAME })).toBeOnTheScreen();
   });
 
+  it('lists only the days of a custom range', async () => {
+    const family = await createReviewedFamily();
+    await family.advanceTime({ days: 2 });
+    await family.addMinutes({ bankMin: 7 });
+    await renderParentMode(family, '/parent/history');
+    await press('Days: 7 days');
+    await press('Choose dates', 'radio');
+
+    await press(/\b4 January/);
+    await press('Show these days');
+
+    expect(screen.getByRole('button', { name: /\d min · / })).toHaveAccessibleName(REVIEW_ROW_NAME);
+  });
+
   it('loads the rows again after a failure', async () => {
     const { family } = await openHistory();
     family.services.sqlStorage.onExecute = () => {

@@ -5,7 +5,7 @@ import type { IconName } from '@/core/pictures';
 import type { Profile } from '@/core/profiles/profile';
 import { PICTURES } from '@/ui/components/pictures';
 import { AVATAR_DRAWINGS } from '@/ui/illustrations/drawings/avatars';
-import { TINTS } from '@/ui/theme/palettes';
+import { BRAND_COLORS, TINTS } from '@/ui/theme/palettes';
 
 // Each drawing is one `Svg`, which can be captured. It has the light colours, as paper is white.
 
@@ -23,7 +23,7 @@ export function PrintableAvatar({
 }): ReactElement {
   return (
     <Svg ref={ref} aria-hidden width={AVATAR_SIZE} height={AVATAR_SIZE} viewBox="-5 -5 110 110">
-      <Circle cx={50} cy={50} r={55} fill={TINTS.light[profile.colour].background} />
+      <Circle cx={50} cy={50} r={55} fill={BRAND_COLORS.forest.light.card} />
       {AVATAR_DRAWINGS[profile.avatar]}
     </Svg>
   );

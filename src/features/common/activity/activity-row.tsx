@@ -20,28 +20,36 @@ import { Touchable } from '@/ui/motion/touchable';
 import { ActivityTile } from './activity-tile';
 
 const PICTURE_SIZE = 40;
+/** Applies to a row that opens its details, where the whole text is shown. */
+const MAX_CAPTION_LINE_COUNT = 3;
 
 interface ActivityRowProps {
   row: HistoryRow;
   audience?: Audience;
-  /** Shows the member's avatar instead of the row's icon, in a family with several profiles. */
-  hasAvatar?: boolean;
+  /** The feed has no day headings, so its rows name their day. They also show avatars. */
+  isInFeed?: boolean;
   onPress?: (row: HistoryRow) => void;
 }
 
 export function ActivityRow({
   row,
   audience = 'parent',
-  hasAvatar = false,
+  isInFeed = false,
   onPress,
 }: ActivityRowProps): ReactElement {
-  const { timeZone } = useAppStatus();
+  const { timeZone, today } = useAppStatus();
   const dateFormatter = useDateFormatter();
   const { data: profiles = [] } = useProfiles();
   const isProfileShown = audience === 'parent' && profiles.length > 1;
   const profile = isProfileShown ? profiles.find(({ id }) => id === row.profileId) : undefined;
   const { title, detail } = describeHistoryRow(row, audience);
-  const caption = joinCaption(profile?.name, formatRowTime(row, dateFormatter, timeZone), detail);
+  const day = isInFeed && row.day !== today && dateFormatter.formatRelativeDay(row.day, 'medium');
+  const caption = joinCaption(
+    profile?.name,
+    day,
+    formatRowTime(row, dateFormatter, timeZone),
+    detail,
+  );
   const minutes = formatRowMinutes(row);
   const label = joinCaption(title, `${minutes} min`, caption);
 
@@ -49,8 +57,9 @@ export function ActivityRow({
     <ListRow
       title={title}
       caption={caption}
+      maxCaptionLineCount={onPress ? MAX_CAPTION_LINE_COUNT : undefined}
       leading={
-        hasAvatar && profile ? (
+        isInFeed && profile ? (
           <Avatar profile={profile} size={PICTURE_SIZE} />
         ) : (
           <ActivityTile row={row} size={PICTURE_SIZE} />

@@ -49,9 +49,9 @@ export function ActivitySheet({
           <Minutes value={formatRowMinutes(row)} variant="headline" />
           <Tag label={describeRowBuckets(row)} />
         </Row>
+        <DetailText label="Reason" text={row.reason} />
+        {row.type === 'allowance' && <DetailText label="Time rules" text={row.title} />}
       </Card>
-      <DetailText label="Reason" text={row.reason} />
-      {row.type === 'allowance' && <DetailText label="Time rules" text={row.title} />}
       {row.type === 'earn' && <ReviewDetails sequence={row.sequence} onUndone={onClose} />}
     </Sheet>
   );

@@ -10,6 +10,7 @@ import { useCore } from '@/state/core';
 import { useHistoryReview } from '@/state/history';
 import { Banner } from '@/ui/components/banner';
 import { Button } from '@/ui/components/button';
+import { Card } from '@/ui/components/card';
 import { Text } from '@/ui/components/text';
 import { Column } from '@/ui/layout/stacks';
 import { ConfirmSheet } from '@/ui/overlays/confirm-sheet';
@@ -111,10 +112,12 @@ export function ReviewDetails({
       {(report) =>
         report ? (
           <>
-            <DetailText label="Done" text={formatRelativeDay(report.day, 'long')} />
-            <DetailText label="Note" text={report.note} />
-            <DetailText label="Review" text={describeReview(report)} />
-            <DetailText label="Your comment" text={report.parentComment} />
+            <Card>
+              <DetailText label="Done" text={formatRelativeDay(report.day, 'long')} />
+              <DetailText label="Note" text={report.note} />
+              <DetailText label="Review" text={describeReview(report)} />
+              <DetailText label="Your comment" text={report.parentComment} />
+            </Card>
             {report.photoUri !== null && (
               <Column>
                 <ReportPhoto fileName={report.photoUri} />
