@@ -35,6 +35,7 @@ export type Refusal =
   | { code: 'notificationFailed' }
   | { code: 'photoSaveFailed' }
   | { code: 'fileWriteFailed' }
+  | { code: 'eraseIncomplete' }
   | { code: 'printFailed' }
   | { code: 'shareFailed' }
   // Exports and backups

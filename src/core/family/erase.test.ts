@@ -55,3 +55,11 @@ it.each([
   expect(await catchRefusal(eraseAllData(family.core, input))).toMatchObject({ code });
   expect(await countStoredItems()).toMatchObject({ rows, photos: 1, exports: 1, notifications: 1 });
 });
+
+it('reports that files are left when the photos cannot be deleted', async () => {
+  jest.spyOn(family.services.photos, 'deleteAllPhotos').mockRejectedValue(new Error('EBUSY'));
+
+  const erasure = eraseAllData(family.core, { pin: TEST_PIN, confirmation: 'ERASE' });
+
+  expect(await catchRefusal(erasure)).toEqual({ code: 'eraseIncomplete' });
+});

@@ -1,6 +1,6 @@
 import type { Core } from '@/core/core';
 import { verifyPin } from '@/core/pin/verify-secret';
-import { RefusalError } from '@/core/refusal';
+import { RefusalError, refuseOnFailure } from '@/core/refusal';
 import type { Services } from '@/core/services';
 
 export const ERASE_CONFIRMATION = 'ERASE';
@@ -15,12 +15,13 @@ async function eraseDeviceData({
   files,
   keyValueStorage,
 }: Services): Promise<void> {
-  await Promise.all([
+  const deletions = Promise.all([
     notifications.cancelAll(),
     photos.deleteAllPhotos(),
     files.deleteExports(),
     keyValueStorage.clear(),
   ]);
+  await refuseOnFailure(deletions, { code: 'eraseIncomplete' });
 }
 
 /** Removes the database, photos, exports, flags and notifications. */

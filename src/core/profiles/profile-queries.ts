@@ -2,7 +2,7 @@ import type { Context } from '@/core/context';
 import { INSERTION_ORDER } from '@/core/database/rows';
 import { profiles } from '@/core/database/schema';
 import { markReadOnly } from '@/core/plans/plan';
-import { RefusalError } from '@/core/refusal';
+import { RefusalError, requireFound } from '@/core/refusal';
 
 import { isUsableProfile, type Profile } from './profile';
 
@@ -22,4 +22,12 @@ export async function requireUsableProfile(context: Context, profileId: string):
     throw new RefusalError({ code: 'profileUnavailable' });
   }
   return profile;
+}
+
+/** Stands in for a foreign key on `assignedProfileIds`, which is a JSON column. */
+export async function requireProfiles(context: Context, profileIds: string[]): Promise<void> {
+  const allProfiles = await listProfiles(context);
+  for (const profileId of profileIds) {
+    requireFound(allProfiles.find(({ id }) => id === profileId));
+  }
 }

@@ -71,12 +71,20 @@ describe('submitReport', () => {
   it.each<[string, Partial<TaskInput>]>([
     ['inactive', { active: false }],
     ['not scheduled on Monday', { weekdays: [0, 6] }],
-    ['assigned to a sibling', { assignedProfileIds: ['sibling'] }],
   ])('refuses a task that is %s', async (_, overrides) => {
     const submission = family.addReport(await family.addTask(overrides), { id: 'report-1' });
 
     expect(await catchRefusal(submission)).toEqual({ code: 'taskUnavailable' });
     expect(await family.getReport('report-1')).toBeNull();
+  });
+
+  it('refuses a task that is assigned to a sibling', async () => {
+    await family.setPlan('premium');
+    const siblingTaskId = await family.addTask({ assignedProfileIds: [await family.addProfile()] });
+
+    expect(await catchRefusal(family.addReport(siblingTaskId))).toEqual({
+      code: 'taskUnavailable',
+    });
   });
 
   it('refuses a deleted task', async () => {

@@ -4,7 +4,7 @@ import type { CommandContext } from '@/core/context';
 import { profiles, rewards } from '@/core/database/schema';
 import { exceedsCustomLimit } from '@/core/plans/custom-items';
 import { requirePremium } from '@/core/plans/plan';
-import { requireUsableProfile } from '@/core/profiles/profile-queries';
+import { requireProfiles, requireUsableProfile } from '@/core/profiles/profile-queries';
 import { RefusalError } from '@/core/refusal';
 import { parseInput } from '@/core/validation';
 
@@ -16,6 +16,7 @@ import { type RewardInput, rewardSchema } from './reward-schema';
 export async function saveReward(context: CommandContext, input: RewardInput): Promise<void> {
   const { db, plan, now } = context;
   const { id, ...fields } = parseInput(rewardSchema, input);
+  await requireProfiles(context, fields.assignedProfileIds);
   const allRewards = await listRewards(context);
   const storedReward = allRewards.find((reward) => reward.id === id);
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { CommandContext } from '@/core/context';
 import { insertRows } from '@/core/database/rows';
 import { rewards } from '@/core/database/schema';
+import { requireProfiles } from '@/core/profiles/profile-queries';
 
 import ideas from './ideas.json';
 import type { Reward } from './reward';
@@ -26,6 +27,7 @@ export async function addRewardIdeas(
   context: CommandContext,
   { ideaKeys, assignedProfileIds }: { ideaKeys: string[]; assignedProfileIds: string[] },
 ): Promise<number> {
+  await requireProfiles(context, assignedProfileIds);
   const familyRewards = await listRewards(context);
   const newIdeas = REWARD_IDEAS.filter(
     (idea) => ideaKeys.includes(idea.key) && !isIdeaAdded(idea, familyRewards),

@@ -4,6 +4,7 @@ import type { CommandContext } from '@/core/context';
 import { insertRows } from '@/core/database/rows';
 import { tasks } from '@/core/database/schema';
 import { COLOUR_NAMES } from '@/core/pictures';
+import { requireProfiles } from '@/core/profiles/profile-queries';
 import { requireFound } from '@/core/refusal';
 
 import packsById from './packs.json';
@@ -48,6 +49,7 @@ export async function importPack(
   { packId, taskKeys, assignedProfileIds }: PackImport,
 ): Promise<number> {
   const pack = requireFound(PACKS.find(({ id }) => id === packId));
+  await requireProfiles(context, assignedProfileIds);
   const familyTasks = await listTasks(context);
   const rows = pack.tasks
     .filter((packTask) => taskKeys.includes(packTask.key) && !isImported(packTask, familyTasks))

@@ -49,6 +49,12 @@ it('makes a renamed pack task custom', async () => {
   expect(await editPackTask({ title: 'Make both beds' })).toMatchObject({ isCustom: true });
 });
 
+it('refuses an assignment to an unknown profile', async () => {
+  const refusal = await catchRefusal(family.addTask({ assignedProfileIds: ['unknown-id'] }));
+
+  expect(refusal).toEqual({ code: 'notFound' });
+});
+
 describe('with five custom tasks on Free', () => {
   beforeEach(() => addCustomTasks('task-5'));
 

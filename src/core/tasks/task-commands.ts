@@ -4,6 +4,7 @@ import type { CommandContext } from '@/core/context';
 import { tasks } from '@/core/database/schema';
 import { exceedsCustomLimit } from '@/core/plans/custom-items';
 import { requirePremium } from '@/core/plans/plan';
+import { requireProfiles } from '@/core/profiles/profile-queries';
 import { parseInput } from '@/core/validation';
 
 import { isCustomAfterSave } from './task';
@@ -14,6 +15,7 @@ import { type TaskInput, taskSchema } from './task-schema';
 export async function saveTask(context: CommandContext, input: TaskInput): Promise<void> {
   const { db, plan, now } = context;
   const { id, ...fields } = parseInput(taskSchema, input);
+  await requireProfiles(context, fields.assignedProfileIds);
   const allTasks = await listTasks(context);
   const storedTask = allTasks.find((task) => task.id === id);
 

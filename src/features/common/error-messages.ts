@@ -83,6 +83,8 @@ export function describeRefusal(refusal: Refusal): string {
       return 'The photo couldn’t be saved. The device may be full. You can send this without a photo.';
     case 'fileWriteFailed':
       return 'The file couldn’t be saved. Your data is safe. Free up some space and try again.';
+    case 'eraseIncomplete':
+      return 'Your family’s data is erased, but some files are left. They go the next time the app starts.';
     case 'printFailed':
       return 'The PDF couldn’t be made. Your data is safe. Please try again.';
     case 'shareFailed':
