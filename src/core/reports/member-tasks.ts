@@ -10,6 +10,7 @@ import { listDayReports, listOpenReports } from './report-queries';
 export type TaskStatus = 'available' | 'retry' | 'pending' | 'reviewed' | 'claimed';
 
 export interface TaskProgress {
+  profileId: string;
   task: Task;
   status: TaskStatus;
   /** The member's own reports of the task on that day. */
@@ -56,6 +57,7 @@ export async function listTaskProgress(
       (report) => report.taskId === task.id && report.profileId === profileId,
     );
     const progress = {
+      profileId,
       task,
       ownReports,
       countedReports: selectCountedReports(dayReports, task, profileId),

@@ -1,11 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { listWeekdays, type Weekday } from '@/core/time/day';
+import { listWeekdays, type Weekday, WEEKDAYS } from '@/core/time/day';
 import { useAppStatus, useDateFormatter } from '@/state/app-status';
 import { Chip } from '@/ui/forms/chip';
 import { Field, type FieldProps } from '@/ui/forms/field';
 import { toggleValue } from '@/ui/forms/options';
+import { useScreenSize } from '@/ui/layout/dimensions';
 import { Row } from '@/ui/layout/stacks';
+import { sizes, spacing } from '@/ui/theme/tokens';
+
+/** Seven touch targets. On a narrow screen they reach into the page gutters. */
+const MIN_WIDTH = WEEKDAYS.length * sizes.control + spacing.xxs;
+const MAX_WIDTH = 400;
 
 interface WeekdayFieldProps extends FieldProps {
   value: Weekday[];
@@ -13,12 +19,20 @@ interface WeekdayFieldProps extends FieldProps {
 }
 
 export function WeekdayField({ value, onChange, ...fieldProps }: WeekdayFieldProps): ReactElement {
+  const { contentWidth } = useScreenSize();
   const { locale } = useAppStatus();
   const { formatWeekday } = useDateFormatter();
 
   return (
     <Field {...fieldProps}>
-      <Row wrap gap="xxs">
+      <Row
+        wrap
+        justify="space-between"
+        style={{
+          maxWidth: MAX_WIDTH,
+          marginHorizontal: Math.min(0, (contentWidth - MIN_WIDTH) / 2),
+        }}
+      >
         {listWeekdays(locale.firstWeekday).map((weekday) => (
           <Chip
             key={weekday}

@@ -73,12 +73,14 @@ export function ProfileCard({ summary }: { summary: ProfileSummary }): ReactElem
         {profile.isReadOnly ? (
           <HeaderButton
             label="Read-only"
+            collapsesWhenNarrow
             icon={LockSimpleIcon}
             onPress={() => router.navigate('/parent/profiles')}
           />
         ) : (
           <HeaderButton
             label="Move"
+            collapsesWhenNarrow
             accessibilityLabel={`Move ${profile.name}’s minutes`}
             icon={ArrowsLeftRightIcon}
             onPress={() => setIsSheetOpen(true)}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { isStillToDo, type MemberTasks, type TaskProgress } from '@/core/reports/member-tasks';
 import type { Report } from '@/core/reports/report';
@@ -88,7 +88,11 @@ function TodayTasks({ tasks }: { tasks: TaskProgress[] }): ReactElement {
   );
 }
 
-export function TaskList({ todayTasks, otherOpenReports }: MemberTasks): ReactElement {
+/** Memoized, because its screen also renders for each change of the balance or the timer. */
+export const TaskList = memo(function TaskList({
+  todayTasks,
+  otherOpenReports,
+}: MemberTasks): ReactElement {
   return (
     <>
       <TodayTasks tasks={todayTasks} />
@@ -99,4 +103,4 @@ export function TaskList({ todayTasks, otherOpenReports }: MemberTasks): ReactEl
       )}
     </>
   );
-}
+});

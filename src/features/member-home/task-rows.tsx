@@ -10,7 +10,7 @@ import type { TaskProgress } from '@/core/reports/member-tasks';
 import { getFullValueMin, type Report } from '@/core/reports/report';
 import { WithdrawSheet } from '@/features/common/withdraw-sheet';
 import { useAppStatus, useDateFormatter } from '@/state/app-status';
-import { useMember, useUsableProfiles } from '@/state/profiles';
+import { useUsableProfiles } from '@/state/profiles';
 import { ActionLabel } from '@/ui/components/action-label';
 import { ButtonRow, ListRow } from '@/ui/components/list-row';
 import { PictureTile } from '@/ui/components/picture-tile';
@@ -77,8 +77,7 @@ export function ReviewedReportRow({ report }: { report: Report }): ReactElement 
 }
 
 export function AvailableTaskRow({ progress }: { progress: TaskProgress }): ReactElement {
-  const { profile } = useMember();
-  const { task, countedReports } = progress;
+  const { profileId, task, countedReports } = progress;
 
   return (
     <ButtonRow
@@ -89,7 +88,7 @@ export function AvailableTaskRow({ progress }: { progress: TaskProgress }): Reac
         countedReports.length > 0 && `${task.dailyLimit - countedReports.length} more today`,
       )}
       trailing={<ActionLabel label="I did it" />}
-      onPress={() => router.navigate(`/member/${profile.id}/report?taskId=${task.id}`)}
+      onPress={() => router.navigate(`/member/${profileId}/report?taskId=${task.id}`)}
     />
   );
 }

@@ -14,6 +14,7 @@ import { Minutes } from '@/ui/components/minutes';
 import { SummaryCard } from '@/ui/components/summary-card';
 import { Text } from '@/ui/components/text';
 import { Mascot } from '@/ui/illustrations/mascot';
+import { useScreenSize } from '@/ui/layout/dimensions';
 import { Column, Row } from '@/ui/layout/stacks';
 import { createStyles } from '@/ui/theme/theme';
 import { radius, spacing } from '@/ui/theme/tokens';
@@ -61,11 +62,12 @@ function TimerAction(): ReactElement {
 
 export function TodayCard(): ReactElement {
   const styles = useStyles();
+  const { isNarrow } = useScreenSize();
   const { balance, streak } = useMember();
 
   return (
     <SummaryCard style={styles.card}>
-      <View style={styles.halo} />
+      <View style={[styles.halo, { right: isNarrow ? -66 : -40 }]} />
       <Row gap="xs">
         <Column
           fill
@@ -74,10 +76,14 @@ export function TodayCard(): ReactElement {
           aria-label={`Screen time today, ${balance.todayMin} min`}
         >
           <Text color="onSummarySecondary">Screen time today</Text>
-          <Minutes value={balance.todayMin} variant="hero" color="onSummary" />
+          <Minutes
+            value={balance.todayMin}
+            variant={isNarrow ? 'amount' : 'hero'}
+            color="onSummary"
+          />
         </Column>
         <Column align="center" style={styles.streak}>
-          <Mascot stage={getMascotStage(streak.current)} size={100} />
+          <Mascot stage={getMascotStage(streak.current)} size={isNarrow ? 84 : 100} />
           <Text variant="tag" color="onSummary" align="center">
             {describeStreak(streak.current)}
           </Text>
@@ -93,7 +99,6 @@ const useStyles = createStyles(({ colors }) => ({
   halo: {
     position: 'absolute',
     top: -44,
-    right: -34,
     width: 200,
     height: 200,
     borderRadius: radius.pill,

@@ -64,7 +64,7 @@ export function TimerScreen(): ReactElement {
       >
         <Row gap="sm">
           <Avatar profile={profile} />
-          <Text variant="heading" color="onSummary" role="heading">
+          <Text variant="heading" color="onSummary" role="heading" numberOfLines={1}>
             {`${profile.name}’s timer`}
           </Text>
         </Row>

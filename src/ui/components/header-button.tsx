@@ -11,20 +11,23 @@ interface HeaderButtonProps {
   accessibilityLabel?: string;
   icon: Icon;
   variant?: 'primary' | 'secondary';
+  /** Shows only the icon on a narrow screen too, beside a title of any length. */
+  collapsesWhenNarrow?: boolean;
   onPress: () => void;
 }
 
-/** A button beside a screen's title. With large text it shows only its icon, so the title fits. */
+/** A button beside a title. With large text it shows only its icon, so the title fits. */
 export function HeaderButton({
   label,
   accessibilityLabel = label,
   icon,
   variant = 'secondary',
+  collapsesWhenNarrow = false,
   onPress,
 }: HeaderButtonProps): ReactElement {
-  const { hasLargeText } = useScreenSize();
+  const { hasLargeText, isNarrow } = useScreenSize();
 
-  return hasLargeText ? (
+  return hasLargeText || (collapsesWhenNarrow && isNarrow) ? (
     <IconButton label={accessibilityLabel} icon={icon} variant="tinted" onPress={onPress} />
   ) : (
     <Button

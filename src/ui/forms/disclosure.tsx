@@ -8,7 +8,9 @@ import { PageScrollContext } from '@/ui/layout/page-screen';
 import { EnterView } from '@/ui/motion/enter-view';
 import { Touchable } from '@/ui/motion/touchable';
 import { useTheme } from '@/ui/theme/theme';
-import { spacing } from '@/ui/theme/tokens';
+import { sizes, spacing } from '@/ui/theme/tokens';
+
+const TITLE_ROW_OFFSET = sizes.row + spacing.xl;
 
 interface DisclosureProps {
   title: string;
@@ -44,7 +46,12 @@ export function Disclosure({
         </Touchable>
       </ListCard>
       {isOpen && (
-        <EnterView style={{ gap: spacing.md }} onLayout={() => scrollRef.current?.scrollToEnd()}>
+        <EnterView
+          style={{ gap: spacing.md }}
+          onLayout={(event) =>
+            scrollRef.current?.scrollTo({ y: event.nativeEvent.layout.y - TITLE_ROW_OFFSET })
+          }
+        >
           {children}
         </EnterView>
       )}

@@ -50,7 +50,7 @@ export function SegmentedControl<Value>({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, scheme }) => ({
   track: {
     flexDirection: 'row',
     padding: TRACK_PADDING,
@@ -67,5 +67,9 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: 'transparent',
     borderRadius: radius.control - TRACK_PADDING / 2,
   },
-  selected: { borderColor: colors.hairline, backgroundColor: colors.card, boxShadow: shadows.card },
+  selected: {
+    borderColor: colors.hairline,
+    backgroundColor: scheme === 'dark' ? colors.primaryTint : colors.card,
+    boxShadow: shadows.card,
+  },
 }));
