@@ -10,7 +10,6 @@ export type QueryName =
   | 'tasks'
   | 'taskProgress'
   | 'memberTasks'
-  | 'report'
   | 'reportForm'
   | 'reviewQueue'
   | 'photoUri'

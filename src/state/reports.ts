@@ -1,21 +1,15 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { Report } from '@/core/reports/report';
 import {
   getReportFormData,
   type ReportFormData,
   type ReportIdentity,
 } from '@/core/reports/report-form';
-import { findReport } from '@/core/reports/report-queries';
 import { countPendingReviews, getReviewQueue, type ReviewQueue } from '@/core/reports/review-queue';
 
 import { getQueryOptions, useCore, useCoreQuery } from './core';
 import { getQueryKey } from './query-keys';
 import { useServices } from './services';
-
-export function useReport(reportId: string): UseQueryResult<Report | null> {
-  return useCoreQuery('report', findReport, reportId);
-}
 
 /** Read once per screen: sending the report must not replace the form while it closes. */
 export function useReportForm(identity: ReportIdentity): UseQueryResult<ReportFormData | null> {

@@ -11,7 +11,7 @@ import { checkpointTimers } from '@/core/timer/checkpoint-timers';
 
 import { getQueryOptions } from './core';
 
-export interface Runtime {
+interface Runtime {
   core: Core;
   queryClient: QueryClient;
   initialStatus: AppStatus;

@@ -19,6 +19,11 @@ export class MemorySqlStorage implements SqlStorage {
     this.database = new (await sqlite).Database(Uint8Array.from(bytes));
   }
 
+  /** Returns the content of the database file. It resets the connection's pragmas. */
+  async exportFile() {
+    return (await this.getDatabase()).export();
+  }
+
   async openConnection(): Promise<SqlConnection> {
     await this.getDatabase();
     return {

@@ -11,7 +11,7 @@ import { type IntervalUnit, selectIntervalUnit, splitRange } from './intervals';
 
 const TOP_TASK_COUNT = 5;
 
-export interface Totals {
+interface Totals {
   earnedMin: number;
   /** Timer minutes less returns. Negative when a timer from the day before returned more. */
   usedMin: number;

@@ -6,7 +6,7 @@ import { ROUTINE_PACK_DRAWINGS } from './drawings/routine-packs';
 
 const DRAWINGS = { ...HOUSEHOLD_PACK_DRAWINGS, ...ROUTINE_PACK_DRAWINGS };
 
-export type PackIllustrationName = keyof typeof DRAWINGS;
+type PackIllustrationName = keyof typeof DRAWINGS;
 
 interface PackIllustrationProps {
   name: PackIllustrationName;

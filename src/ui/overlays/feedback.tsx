@@ -7,7 +7,7 @@ import { Celebration, type CelebrationMessage } from './celebration';
 import { Toast, type ToastMessage } from './toast';
 import { useTimedMessage } from './use-timed-message';
 
-export const CELEBRATION_DURATION_MS = 2200;
+const CELEBRATION_DURATION_MS = 2200;
 
 interface Feedback {
   showSuccess: (text: string, action?: LabelledAction) => void;
