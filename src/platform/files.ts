@@ -38,11 +38,15 @@ async function pickFile(): Promise<ReadableFile | null> {
   if (file === null) {
     return null;
   }
-  // iOS returns a temporary copy, which deleteExports must find. Android returns the original.
-  if (Platform.OS === 'ios') {
-    await file.move(ensureDirectory('pickedFiles'), { overwrite: true });
-  }
-  return { sizeBytes: file.size, read: (offset, length) => readRange(file, offset, length) };
+  // iOS returns a temporary copy, which deleteExports must find. Android returns the original,
+  // whose handles leak their file descriptors and cannot always seek.
+  const localFile = new File(ensureDirectory('pickedFiles'), 'picked');
+  const options = { overwrite: true };
+  await (Platform.OS === 'ios' ? file.move(localFile, options) : file.copy(localFile, options));
+  return {
+    sizeBytes: localFile.size,
+    read: (offset, length) => readRange(localFile, offset, length),
+  };
 }
 
 export const files: FileService = { createExportFile, deleteExports, pickFile };

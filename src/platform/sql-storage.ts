@@ -26,7 +26,8 @@ async function executeStatement(
 }
 
 async function openConnection(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(DATABASE_FILE_NAME);
+  // When Android recreates the activity, a cached connection would be closed under its new user.
+  const database = await openDatabaseAsync(DATABASE_FILE_NAME, { useNewConnection: true });
   return {
     execute: (sql, params = []) => executeStatement(database, sql, params),
     close: () => database.closeAsync(),

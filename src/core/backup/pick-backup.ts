@@ -1,4 +1,5 @@
 import type { Core } from '@/core/core';
+import { refuseOnFailure } from '@/core/refusal';
 import { type LimitedFeature, markReadOnly, type Plan } from '@/core/plans/plan';
 import type { ProfileInput } from '@/core/profiles/profile-schema';
 
@@ -53,7 +54,7 @@ async function summarizeBackup(archive: BackupArchive): Promise<BackupSummary> {
 
 /** Opens the file picker and reads the chosen backup's summary. Returns `null` on cancellation. */
 export async function pickBackup({ services }: Core): Promise<PickedBackup | null> {
-  const file = await services.files.pickFile();
+  const file = await refuseOnFailure(services.files.pickFile(), { code: 'fileWriteFailed' });
   if (!file) {
     return null;
   }

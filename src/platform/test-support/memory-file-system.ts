@@ -133,10 +133,14 @@ export class File {
     bytesByUri.delete(this.uri);
   }
 
-  async move(destination: Directory | File, { overwrite = false } = {}): Promise<void> {
-    const target = destination instanceof File ? destination : new File(destination, this.name);
+  async copy(target: File, { overwrite = false } = {}): Promise<void> {
     target.create({ overwrite });
     target.write(this.bytesSync());
+  }
+
+  async move(destination: Directory | File, options = {}): Promise<void> {
+    const target = destination instanceof File ? destination : new File(destination, this.name);
+    await this.copy(target, options);
     this.delete();
     this.uri = target.uri;
   }
