@@ -82,6 +82,7 @@ const config: ExpoConfig = {
     './plugins/with-no-push-notifications',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#1d5a43' }],
     './plugins/with-no-device-transfer',
+    './plugins/with-optional-camera',
   ],
 };
 

@@ -28,7 +28,7 @@ export function AppFrame(): ReactElement {
   return (
     <AppTheme themeName={themeName} colorScheme={family?.colorScheme}>
       <GestureHandlerRootView>
-        <KeyboardProvider>
+        <KeyboardProvider preload={false}>
           <View style={styles.root} onStartShouldSetResponderCapture={observeTouch}>
             <InputListenerContext value={recordInput}>
               <FeedbackProvider>

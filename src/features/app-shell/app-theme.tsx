@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -25,6 +26,7 @@ export function AppTheme({
 }: AppThemeProps): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = colorScheme === 'system' ? systemScheme : colorScheme;
+  const systemBarStyle = scheme === 'dark' ? 'light' : 'dark';
   const theme = useMemo(() => buildTheme(themeName, scheme), [themeName, scheme]);
   const navigationTheme = useMemo(() => {
     const baseTheme = theme.scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -40,7 +42,8 @@ export function AppTheme({
 
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={systemBarStyle} />
+      <NavigationBar style={systemBarStyle} />
       <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
     </ThemeContext>
   );

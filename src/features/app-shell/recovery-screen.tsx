@@ -30,7 +30,7 @@ export function RecoveryScreen({
 
   return (
     <AppTheme>
-      <KeyboardProvider>
+      <KeyboardProvider preload={false}>
         <FeedbackProvider>
           {isStartingOver ? (
             <StartOverScreen onErased={onRetry} onCancel={() => setIsStartingOver(false)} />

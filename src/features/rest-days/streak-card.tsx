@@ -17,7 +17,7 @@ export function StreakCard({ profileIds }: { profileIds: string[] }): ReactEleme
   const isCompact = summaries.length > 1;
 
   return (
-    <SummaryCard aria-live="polite" style={styles.card}>
+    <SummaryCard style={styles.card}>
       {summaries.map(({ profile, streak }) => (
         <Row key={profile.id} gap={isCompact ? 'xxs' : 'sm'} accessible style={styles.member}>
           <Mascot stage={getMascotStage(streak.current)} size={isCompact ? 32 : 56} />

@@ -7,6 +7,7 @@ import { useAction } from '@/features/common/use-action';
 import { useFamily } from '@/state/app-status';
 import { useCore } from '@/state/core';
 import { useMember } from '@/state/profiles';
+import { useAlertStatus } from '@/state/timer';
 import { Banner } from '@/ui/components/banner';
 import { Button } from '@/ui/components/button';
 import { Text } from '@/ui/components/text';
@@ -23,6 +24,7 @@ const PRESET_COUNT = 3;
 export function TimerChooser(): ReactElement {
   const { services, runCommand } = useCore();
   const { timerEndAlert } = useFamily();
+  const { data: alertStatus } = useAlertStatus();
   const { profile, balance } = useMember();
   const { isShort } = useScreenSize();
   const [chosenMin, setChosenMin] = useState<number | null>(null);
@@ -35,8 +37,8 @@ export function TimerChooser(): ReactElement {
   ];
 
   const startAction = useAction(async () => {
-    if (timerEndAlert) {
-      // The system asks only the first time. The timer starts whatever the answer.
+    if (timerEndAlert && alertStatus?.permission === 'undetermined') {
+      // The timer starts whatever the answer.
       await services.notifications.requestPermission().catch(() => undefined);
     }
     await runCommand(startTimer, profile.id, minutes);
@@ -46,7 +48,7 @@ export function TimerChooser(): ReactElement {
   return (
     <>
       <Column gap="lg" align="center" justify="center" style={{ flexGrow: 1 }}>
-        <TimerRing fraction={error === undefined ? minutes / range.max : 0}>
+        <TimerRing isAnimated fraction={error === undefined ? minutes / range.max : 0}>
           <Stepper
             label="Minutes"
             variant={isShort ? 'smallOnSummary' : 'onSummary'}

@@ -12,14 +12,20 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const HEIGHT_FRACTION = 0.37;
 const STROKE_FRACTION = 0.07;
 
-/** A ring that is filled clockwise to `fraction` (0 to 1), around its children. */
+interface TimerRingProps {
+  /** From 0 to 1. */
+  fraction: number;
+  /** Off for a countdown, where a spring each second would redraw the ring almost constantly. */
+  isAnimated?: boolean;
+  children: ReactNode;
+}
+
+/** A ring that is filled clockwise, around its children. */
 export function TimerRing({
   fraction,
+  isAnimated = false,
   children,
-}: {
-  fraction: number;
-  children: ReactNode;
-}): ReactElement {
+}: TimerRingProps): ReactElement {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const { contentWidth } = useScreenSize();
@@ -33,8 +39,9 @@ export function TimerRing({
     fill: 'none',
   };
   const circumference = 2 * Math.PI * circle.r;
+  const offset = circumference * (1 - fraction);
   const animatedProps = useAnimatedProps(() => ({
-    strokeDashoffset: withSpring(circumference * (1 - fraction), motion.spring),
+    strokeDashoffset: isAnimated ? withSpring(offset, motion.spring) : offset,
   }));
 
   return (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { ColorRole } from '@/ui/theme/palettes';
 import { type TextVariant, typography } from '@/ui/theme/tokens';
 
-import { Text } from './text';
+import { getMaxFontScale, Text } from './text';
 
 const UNIT_VARIANTS = {
   hero: 'heading',
@@ -32,7 +32,12 @@ export function Minutes({
   return (
     <Text variant={variant} color={color}>
       {value}
-      <Text variant={UNIT_VARIANTS[variant]} color={color ?? 'textSecondary'} style={unitStyle}>
+      <Text
+        variant={UNIT_VARIANTS[variant]}
+        color={color ?? 'textSecondary'}
+        maxFontSizeMultiplier={getMaxFontScale(variant)}
+        style={unitStyle}
+      >
         {` ${unit}`}
       </Text>
     </Text>

@@ -5,7 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
     }
   }, [message]);
 }

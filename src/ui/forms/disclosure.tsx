@@ -1,6 +1,6 @@
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
-import { type ReactElement, type ReactNode, use, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type ReactNode, use, useRef, useState } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
 
 import { ListCard } from '@/ui/components/card';
 import { ListRow } from '@/ui/components/list-row';
@@ -31,6 +31,7 @@ export function Disclosure({
   const { colors } = useTheme();
   const scrollRef = use(PageScrollContext);
   const [isToggledOpen, setIsToggledOpen] = useState(false);
+  const shouldScrollRef = useRef(false);
   const isOpen = isToggledOpen || hasError;
   const caret = (
     <View style={isOpen && { transform: [{ rotate: '180deg' }] }}>
@@ -38,20 +39,28 @@ export function Disclosure({
     </View>
   );
 
+  function toggleOpen(): void {
+    shouldScrollRef.current = !isOpen;
+    setIsToggledOpen(!isOpen);
+  }
+
+  // The layout event also fires when an error above moves the fields, which must not hide it.
+  function scrollToFields({ nativeEvent }: LayoutChangeEvent): void {
+    if (shouldScrollRef.current) {
+      shouldScrollRef.current = false;
+      scrollRef.current?.scrollTo({ y: nativeEvent.layout.y - TITLE_ROW_OFFSET });
+    }
+  }
+
   return (
     <>
       <ListCard>
-        <Touchable aria-expanded={isOpen} onPress={() => setIsToggledOpen(!isOpen)}>
+        <Touchable aria-expanded={isOpen} onPress={toggleOpen}>
           <ListRow title={title} caption={summary} accessory={caret} />
         </Touchable>
       </ListCard>
       {isOpen && (
-        <EnterView
-          style={{ gap: spacing.md }}
-          onLayout={(event) =>
-            scrollRef.current?.scrollTo({ y: event.nativeEvent.layout.y - TITLE_ROW_OFFSET })
-          }
-        >
+        <EnterView style={{ gap: spacing.md }} onLayout={scrollToFields}>
           {children}
         </EnterView>
       )}

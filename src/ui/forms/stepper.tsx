@@ -59,6 +59,7 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const [isFocused, setIsFocused] = useState(false);
   const [typedText, setTypedText] = useState('');
   // The typed text stays as long as it is the source of `value`, so that "007" is not rewritten.
   const text = Object.is(parseWholeNumber(typedText), value) ? typedText : String(value);
@@ -98,7 +99,10 @@ export function Stepper({
           }}
           inputMode="numeric"
           returnKeyType="done"
-          selectTextOnFocus
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          // Android selects again when `width` changes, so the second digit would replace the first.
+          selectTextOnFocus={!isFocused}
           maxFontSizeMultiplier={getMaxFontScale(textVariant)}
           style={{
             color: colors[color],

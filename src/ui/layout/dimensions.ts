@@ -25,10 +25,11 @@ interface ScreenSize {
 
 export function useScreenSize(): ScreenSize {
   const { width, height, fontScale } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
   return {
     contentWidth: Math.min(width, sizes.contentMaxWidth) - 2 * sizes.pageGutter,
     isNarrow: width / fontScale < NARROW_WIDTH,
-    isShort: height < SHORT_HEIGHT,
+    isShort: height - top - bottom < SHORT_HEIGHT,
     hasLargeText: fontScale >= LARGE_FONT_SCALE,
   };
 }

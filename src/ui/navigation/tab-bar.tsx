@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { Icon } from 'phosphor-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { CountBadge } from '@/ui/components/count-badge';
 import { Text } from '@/ui/components/text';
@@ -12,6 +12,8 @@ import { radius, shadows, sizes, spacing } from '@/ui/theme/tokens';
 
 const BAR_PADDING = 5;
 const BAR_MAX_WIDTH = 480;
+// VoiceOver has no trait for a tab, and announces one only inside a tab bar.
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export interface Tab {
   routeName: string;
@@ -68,7 +70,7 @@ export function TabBar({
 
   return (
     <View style={[styles.frame, { bottom }]}>
-      <View role="tablist" style={styles.bar}>
+      <View accessibilityRole={BAR_ROLE} style={styles.bar}>
         {tabs.map((tab) => (
           <TabButton
             key={tab.routeName}

@@ -3,22 +3,22 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetModal,
-  BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useRef } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/ui/components/icon-button';
 import { Text } from '@/ui/components/text';
 import { useBottomInset } from '@/ui/layout/dimensions';
-import { Column, Row } from '@/ui/layout/stacks';
+import { Row } from '@/ui/layout/stacks';
 import { useBackButton } from '@/ui/navigation/use-back-button';
 import { createStyles } from '@/ui/theme/theme';
 import { radius, sizes, spacing } from '@/ui/theme/tokens';
 
 import { RegisterSheetContext } from './sheet-provider';
+import { SheetScrollView } from './sheet-scroll-view';
 
 export const IsInSheetContext = createContext(false);
 
@@ -61,6 +61,7 @@ export interface SheetProps {
 export function Sheet({ title, caption, leading, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const modalRef = useRef<BottomSheetModal>(null);
+  const titleRef = useRef<View>(null);
   const registerSheet = use(RegisterSheetContext);
   const { width } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
@@ -86,9 +87,16 @@ export function Sheet({ title, caption, leading, onClose, children }: SheetProps
     }
   }
 
+  function focusTitle(snapIndex: number): void {
+    if (snapIndex === 0 && titleRef.current) {
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }
+  }
+
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={focusTitle}
       onDismiss={handleDismiss}
       accessible={false}
       accessibilityRole={null}
@@ -105,32 +113,28 @@ export function Sheet({ title, caption, leading, onClose, children }: SheetProps
       handleComponent={Handle}
       style={{ marginHorizontal: Math.max(0, (width - sizes.contentMaxWidth) / 2) }}
     >
-      <BottomSheetScrollView
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
+      <SheetScrollView
+        onAccessibilityEscape={onClose}
+        role="dialog"
+        aria-label={title}
+        style={[styles.content, { paddingBottom: bottomInset + spacing.xxs }]}
       >
-        <View
-          role="dialog"
-          aria-label={title}
-          style={[styles.content, { paddingBottom: bottomInset + spacing.xxs }]}
-        >
-          <Row gap="sm">
-            {leading}
-            <Column fill>
-              <Text variant="heading" role="heading">
-                {title}
+        <Row gap="sm">
+          {leading}
+          <View ref={titleRef} accessible style={styles.title}>
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            {caption !== undefined && (
+              <Text variant="caption" color="textSecondary">
+                {caption}
               </Text>
-              {caption !== undefined && (
-                <Text variant="caption" color="textSecondary">
-                  {caption}
-                </Text>
-              )}
-            </Column>
-            <IconButton icon={XIcon} label="Close" onPress={onClose} />
-          </Row>
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </View>
-      </BottomSheetScrollView>
+            )}
+          </View>
+          <IconButton icon={XIcon} label="Close" onPress={onClose} />
+        </Row>
+        <IsInSheetContext value>{children}</IsInSheetContext>
+      </SheetScrollView>
     </BottomSheetModal>
   );
 }
@@ -153,5 +157,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.hairline,
   },
+  title: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: sizes.pageGutter },
 }));

@@ -1,4 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** A message is last in the reading order, so reaching its button takes longer. */
+const SCREEN_READER_FACTOR = 4;
 
 interface TimedMessage<Message> {
   /** `key` changes with every message, which restarts its animation. */
@@ -22,8 +26,10 @@ export function useTimedMessage<Message>(
     if (!current) {
       return undefined;
     }
-    const timeoutId = setTimeout(hide, getDurationMs(current.message));
-    return () => clearTimeout(timeoutId);
+    const timeout = AccessibilityInfo.isScreenReaderEnabled().then((isEnabled) =>
+      setTimeout(hide, getDurationMs(current.message) * (isEnabled ? SCREEN_READER_FACTOR : 1)),
+    );
+    return () => void timeout.then(clearTimeout);
   }, [current, getDurationMs, hide]);
 
   return { current, show, hide };

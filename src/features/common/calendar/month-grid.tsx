@@ -13,6 +13,7 @@ import {
 import { useAppStatus, useDateFormatter } from '@/state/app-status';
 import { IconButton } from '@/ui/components/icon-button';
 import { Text } from '@/ui/components/text';
+import { useAnnouncement } from '@/ui/components/use-announcement';
 import { useScreenSize } from '@/ui/layout/dimensions';
 import { Column, Row } from '@/ui/layout/stacks';
 import { sizes } from '@/ui/theme/tokens';
@@ -62,14 +63,16 @@ export function MonthGrid({
   const { formatDay } = useDateFormatter();
   const { contentWidth } = useScreenSize();
   const [month, setMonth] = useState(getMonthRange(selectedRange?.endDay ?? today));
+  const monthName = formatDay(month.startDay, 'month');
+  useAnnouncement(monthName);
   // On a narrow screen, seven full-size touch targets fit only by extending into the gutters.
   const marginHorizontal = Math.min(0, (contentWidth - WEEKDAYS.length * sizes.control) / 2);
 
   return (
     <Column gap="xs">
       <Row gap="xs">
-        <Text variant="heading" role="heading" aria-live="polite" style={{ flex: 1 }}>
-          {formatDay(month.startDay, 'month')}
+        <Text variant="heading" role="heading" style={{ flex: 1 }}>
+          {monthName}
         </Text>
         <IconButton
           icon={CaretLeftIcon}

@@ -6,6 +6,7 @@ import { useDateFormatter } from '@/state/app-status';
 import { Divider } from '@/ui/components/card';
 import { LinkButton } from '@/ui/components/link-button';
 import { Text } from '@/ui/components/text';
+import { useAnnouncement } from '@/ui/components/use-announcement';
 import { Column, Row } from '@/ui/layout/stacks';
 
 import type { RangeSelection } from './use-range-selection';
@@ -23,10 +24,11 @@ function describeSelection({ range, isExtendable }: RangeSelection): string {
 export function SelectionSummary({ selection }: { selection: RangeSelection }): ReactElement {
   const { formatDayRange } = useDateFormatter();
   const { range, clearRange } = selection;
+  useAnnouncement(range ? formatDayRange(range) : undefined);
 
   return (
     <Row gap="sm">
-      <Column fill aria-live="polite">
+      <Column fill>
         <Text variant="rowTitle">{range ? formatDayRange(range) : 'No days chosen'}</Text>
         <Text variant="caption" color="textSecondary">
           {describeSelection(selection)}
