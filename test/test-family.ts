@@ -20,7 +20,7 @@ import { saveReward } from '@/core/rewards/reward-commands';
 import { listOpenRewardRequests } from '@/core/rewards/reward-queries';
 import { requestReward } from '@/core/rewards/reward-requests';
 import type { RewardInput } from '@/core/rewards/reward-schema';
-import { listRuleSets } from '@/core/rules/rule-book';
+import { listRuleSets } from '@/core/rules/rule-config';
 import { type DayRules, isFamilyDefault, type RuleSet } from '@/core/rules/rule-set';
 import { saveRuleSet } from '@/core/rules/rule-set-commands';
 import { saveTask } from '@/core/tasks/task-commands';

@@ -1,1 +1,1 @@
-export { MembersLayout as default } from '@/features/app-shell/member-layouts';
+export { MemberRootLayout as default } from '@/features/app-shell/member-layouts';

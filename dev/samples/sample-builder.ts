@@ -8,7 +8,7 @@ import { submitReport } from '@/core/reports/report-commands';
 import type { ReportDetails } from '@/core/reports/report-schema';
 import { addRewardIdeas } from '@/core/rewards/reward-ideas';
 import { listRewards } from '@/core/rewards/reward-queries';
-import { listRuleSets } from '@/core/rules/rule-book';
+import { listRuleSets } from '@/core/rules/rule-config';
 import { type DayRules, isFamilyDefault } from '@/core/rules/rule-set';
 import { saveRuleSet } from '@/core/rules/rule-set-commands';
 import type { RuleSetInput } from '@/core/rules/rule-set-schema';

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { getLockoutSec, type SecretKind } from '@/core/pin/attempts';
+import { advanceLockout, type SecretKind } from '@/core/pin/attempts';
 
 import { getQueryOptions, useCore } from './core';
 
@@ -15,7 +15,7 @@ interface Lockout {
 
 export function useLockout(kind: SecretKind): Lockout {
   const { data: remainingSec = 0, refetch } = useQuery({
-    ...getQueryOptions(useCore(), 'lockout', getLockoutSec, kind),
+    ...getQueryOptions(useCore(), 'lockout', advanceLockout, kind),
     gcTime: 0,
     refetchInterval: (query) => (query.state.data ? POLL_INTERVAL_MS : false),
   });

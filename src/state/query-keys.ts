@@ -16,7 +16,7 @@ export type QueryName =
   | 'photoUsage'
   | 'rewards'
   | 'memberRewards'
-  | 'ruleBook'
+  | 'ruleConfig'
   | 'missingAllowances'
   | 'transferLimits'
   | 'history'

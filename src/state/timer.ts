@@ -1,10 +1,7 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
 
-import type { NotificationPermission } from '@/core/services/notifications';
 import { advanceSession, type TimerSession } from '@/core/timer/timer-session';
 
-import { getQueryKey } from './query-keys';
 import { useServices } from './services';
 
 const POLL_INTERVAL_MS = 100;
@@ -28,21 +25,4 @@ export function useSessionValue<Value extends string | number>(
 
 export function useRemainingSec(session: TimerSession): number {
   return useSessionValue(session, ({ remainingSec }) => remainingSec);
-}
-
-interface AlertStatus {
-  permission: NotificationPermission;
-  canScheduleExactAlarms: boolean;
-}
-
-/** It is read again on each return to the foreground, as after a visit to the system settings. */
-export function useAlertStatus(): UseQueryResult<AlertStatus> {
-  const { notifications, deviceSettings } = useServices();
-  return useQuery({
-    queryKey: getQueryKey('alertStatus'),
-    queryFn: async () => ({
-      permission: await notifications.getPermission(),
-      canScheduleExactAlarms: await deviceSettings.canScheduleExactAlarms(),
-    }),
-  });
 }

@@ -3,10 +3,10 @@ import { useEffect } from 'react';
 import { syncReviewReminder } from '@/core/reports/review-reminder';
 
 import { useAppStatus } from './app-status';
+import { useAlertStatus } from './notifications';
 import { usePendingReviewCount } from './reports';
 import { runDetached } from './run-detached';
 import { useServices } from './services';
-import { useAlertStatus } from './timer';
 
 /** Keeps the daily reminder scheduled exactly while it is turned on and reviews are waiting. */
 export function useReviewReminder(): void {

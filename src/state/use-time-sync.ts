@@ -1,10 +1,7 @@
 import { useEffect } from 'react';
 
-import {
-  checkpointTimers,
-  getNextCheckpointAt,
-  rescheduleTimerNotifications,
-} from '@/core/timer/checkpoint-timers';
+import { checkpointTimers, getNextCheckpointAt } from '@/core/timer/checkpoint-timers';
+import { rescheduleTimerNotifications } from '@/core/timer/timer-notifications';
 
 import { useAppStatus } from './app-status';
 import { useCore } from './core';

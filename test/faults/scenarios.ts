@@ -142,7 +142,7 @@ export const SCENARIOS: { [Name in CommandName]: Scenario<CommandArgs<Name>> } =
     return [FUTURE_RANGE];
   },
   grantMissingAllowances: ({ profileId, siblingId }) => [[profileId, siblingId]],
-  adoptDeviceDate: async ({ family }) => {
+  resetToDeviceDay: async ({ family }) => {
     await family.advanceTime({ days: 3 });
     await family.advanceTime({ days: -3 });
     return [];

@@ -7,7 +7,7 @@ import { createFixture, type Fixture } from './fixture';
 import { SCENARIOS } from './scenarios';
 
 // A rollover needs a family and a later device date, and it stops a paused timer.
-const NAMES_WITHOUT_ROLLOVER: CommandName[] = ['createFamily', 'adoptDeviceDate', 'resumeTimer'];
+const NAMES_WITHOUT_ROLLOVER: CommandName[] = ['createFamily', 'resetToDeviceDay', 'resumeTimer'];
 
 async function readDeviceState(family: TestFamily) {
   const { photos, notifications } = family.services;

@@ -219,7 +219,7 @@ export const COMMAND_GENERATORS: {
   },
   deleteCalendarExceptions: (input) => [input.pickDayRange(-1, 5)],
   grantMissingAllowances: (input) => [input.pickProfileIds(80)],
-  adoptDeviceDate: () => [],
+  resetToDeviceDay: () => [],
 
   // Timer
   startTimer: (input) => {

@@ -25,7 +25,7 @@ import {
   requestReward,
   undoRewardDecision,
 } from '@/core/rewards/reward-requests';
-import { adoptDeviceDate } from '@/core/rollover/date-correction';
+import { resetToDeviceDay } from '@/core/rollover/date-correction';
 import { grantMissingAllowances } from '@/core/rollover/missing-allowances';
 import { deleteCalendarExceptions, saveCalendarExceptions } from '@/core/rules/calendar-exceptions';
 import { deleteRuleSet, saveRuleSet } from '@/core/rules/rule-set-commands';
@@ -33,7 +33,7 @@ import { removeOldPhotos } from '@/core/storage/photo-usage';
 import { setRestDays } from '@/core/streaks/rest-days';
 import { importPack } from '@/core/tasks/packs';
 import { deleteTask, saveTask } from '@/core/tasks/task-commands';
-import { checkpointTimers, rescheduleTimerNotifications } from '@/core/timer/checkpoint-timers';
+import { checkpointTimers } from '@/core/timer/checkpoint-timers';
 import {
   dismissEndedTimer,
   pauseTimer,
@@ -41,6 +41,7 @@ import {
   startTimer,
   stopTimer,
 } from '@/core/timer/timer-commands';
+import { rescheduleTimerNotifications } from '@/core/timer/timer-notifications';
 
 /**
  * Every command of core. commands.test.ts fails until a new command is listed here, and the
@@ -49,7 +50,7 @@ import {
 const COMMANDS = {
   addRewardIdeas,
   adjustMinutes,
-  adoptDeviceDate,
+  resetToDeviceDay,
   approveReportPartially,
   approveReports,
   archiveProfile,

@@ -148,7 +148,7 @@ export const INVARIANTS: Record<string, Invariant> = {
     for (const transition of history) {
       allowances.push(...listNewEntries(transition).filter(({ type }) => type === 'allowance'));
       const [balance] = transition.after.balances;
-      if (transition.name === 'adoptDeviceDate' && balance) {
+      if (transition.name === 'resetToDeviceDay' && balance) {
         allowances = allowances.filter(({ day }) => day <= balance.day);
       }
     }

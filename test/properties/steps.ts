@@ -30,7 +30,7 @@ const RELATED_STEP_NAMES: StepName[][] = [
   ['saveRuleSet', 'startTimer', 'pauseTimer', 'advanceHours'],
   ['purchasePremium', 'saveProfile', 'archiveProfile', 'advanceHours', 'unarchiveProfile'],
   ['purchasePremium', 'saveRuleSet', 'saveRuleSet', 'saveCalendarExceptions', 'deleteRuleSet'],
-  ['advanceDays', 'submitReport', 'rewindDays', 'adoptDeviceDate'],
+  ['advanceDays', 'submitReport', 'rewindDays', 'resetToDeviceDay'],
 ];
 
 function createStepArbitrary(name: StepName) {

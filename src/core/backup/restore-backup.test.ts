@@ -3,7 +3,7 @@ import { updateSettings } from '@/core/family/family-commands';
 import { getAppStatus, requireFamily } from '@/core/family/family-queries';
 import { adjustMinutes } from '@/core/ledger/transfers';
 import { verifyPin, verifyRecoveryAnswer } from '@/core/pin/verify-secret';
-import { recordMemberVisit } from '@/core/profiles/member-news';
+import { recordMemberVisit } from '@/core/profiles/member-visit';
 import { pickReportPhoto } from '@/core/reports/report-draft';
 import { approveReportPartially } from '@/core/reports/review-commands';
 import { createBackupBytes, restoreBackupBytes } from '@test/backup-helpers';

@@ -4,7 +4,7 @@ import { familySpaces } from '@/core/database/schema';
 import { findFamily } from '@/core/family/family-queries';
 import { hashCredentials } from '@/core/pin/hash-credentials';
 import { type Credentials, credentialsSchema } from '@/core/pin/pin-schema';
-import { clearMemberVisit } from '@/core/profiles/member-news';
+import { clearMemberVisit } from '@/core/profiles/member-visit';
 import { listProfiles } from '@/core/profiles/profile-queries';
 import { RefusalError } from '@/core/refusal';
 import { clearReportDraft } from '@/core/reports/report-draft';

@@ -1,7 +1,7 @@
 import { unzipSync, zipSync } from 'fflate';
 
 import { openCore } from '@/core/core';
-import { recordMemberVisit } from '@/core/profiles/member-news';
+import { recordMemberVisit } from '@/core/profiles/member-visit';
 import { cleanUpFiles } from '@/core/storage/clean-up';
 import { resumeTimer } from '@/core/timer/timer-commands';
 import {

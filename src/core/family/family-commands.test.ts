@@ -1,5 +1,5 @@
 import { openCore } from '@/core/core';
-import { listRuleSets } from '@/core/rules/rule-book';
+import { listRuleSets } from '@/core/rules/rule-config';
 import { failStatements } from '@test/fault-injection';
 import { catchRefusal } from '@test/refusals';
 import { createTestFamily } from '@test/test-family';

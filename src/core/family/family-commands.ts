@@ -6,7 +6,7 @@ import { saveProfile } from '@/core/profiles/profile-commands';
 import { RefusalError } from '@/core/refusal';
 import { INITIAL_RULES } from '@/core/rules/rule-set';
 import { saveRuleSet } from '@/core/rules/rule-set-commands';
-import { rescheduleTimerNotifications } from '@/core/timer/checkpoint-timers';
+import { rescheduleTimerNotifications } from '@/core/timer/timer-notifications';
 import { parseInput } from '@/core/validation';
 
 import { findFamily } from './family-queries';

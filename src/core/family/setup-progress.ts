@@ -1,7 +1,7 @@
 import type { Context } from '@/core/context';
 import { reports } from '@/core/database/schema';
 import { listRewards } from '@/core/rewards/reward-queries';
-import { listRuleSets } from '@/core/rules/rule-book';
+import { listRuleSets } from '@/core/rules/rule-config';
 import { INITIAL_RULES, type RuleSet } from '@/core/rules/rule-set';
 import { listTasks } from '@/core/tasks/task-queries';
 

@@ -1,6 +1,6 @@
 import { transferMinutes, undoTransfer } from '@/core/ledger/transfers';
 import { approveReports } from '@/core/reports/review-commands';
-import { adoptDeviceDate } from '@/core/rollover/date-correction';
+import { resetToDeviceDay } from '@/core/rollover/date-correction';
 import { startTimer, stopTimer } from '@/core/timer/timer-commands';
 import { catchRefusal } from '@test/refusals';
 import { createTestFamily, type TestFamily } from '@test/test-family';
@@ -130,7 +130,7 @@ describe('getHistoryPage', () => {
     const family = await createTestFamily();
     await addDailyEntries(family, 4);
     await family.advanceTime({ days: -3 });
-    await family.runCommand(adoptDeviceDate);
+    await family.runCommand(resetToDeviceDay);
 
     const range = { startDay: '2027-01-01', endDay: '2027-12-31' };
 

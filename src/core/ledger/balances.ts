@@ -32,7 +32,7 @@ export async function getAvailableMin(
 }
 
 /** Returns the balance with `reservedMin` reduced to its unallocated part. */
-export async function getAvailableMinutes(
+export async function getAvailableByBucket(
   context: Context,
   balance: Balance,
 ): Promise<BucketMinutes> {

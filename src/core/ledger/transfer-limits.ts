@@ -1,9 +1,9 @@
 import type { Context } from '@/core/context';
 import type { Refusal } from '@/core/refusal';
-import { getTodayRules } from '@/core/rules/rule-book';
+import { getTodayRules } from '@/core/rules/rule-config';
 import { calculateFitMin, type DayRules } from '@/core/rules/rule-set';
 
-import { type Balance, getAvailableMinutes, getBalance } from './balances';
+import { type Balance, getAvailableByBucket, getBalance } from './balances';
 import type { Bucket, BucketMinutes } from './ledger-entry';
 import type { AdjustmentInput } from './transfer-schema';
 
@@ -35,7 +35,7 @@ export async function getTransferLimits(
   const balance = await getBalance(context, profileId);
   return {
     balance,
-    available: await getAvailableMinutes(context, balance),
+    available: await getAvailableByBucket(context, balance),
     rules: await getTodayRules(context, profileId),
   };
 }

@@ -36,7 +36,7 @@ export function clearAttempts({ services }: Context, kind: SecretKind): Promise<
  * Returns the seconds until the next attempt, or 0. It stores the value, so that setting the
  * clock back cannot lengthen the lockout.
  */
-export async function getLockoutSec(context: Context, kind: SecretKind): Promise<number> {
+export async function advanceLockout(context: Context, kind: SecretKind): Promise<number> {
   const attempts = await readAttempts(context, kind);
   if (!attempts.lockout?.remainingSec) {
     return 0;
@@ -52,7 +52,7 @@ export async function recordAttempt(
   kind: SecretKind,
   isCorrect: boolean,
 ): Promise<void> {
-  const remainingSec = await getLockoutSec(context, kind);
+  const remainingSec = await advanceLockout(context, kind);
   if (remainingSec > 0) {
     throw new RefusalError({ code: 'lockedOut', remainingSec });
   }

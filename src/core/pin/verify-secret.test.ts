@@ -2,7 +2,7 @@ import { TEST_PIN, TEST_RECOVERY } from '@test/builders';
 import { catchRefusal } from '@test/refusals';
 import { createTestFamily, type TestFamily } from '@test/test-family';
 
-import { getLockoutSec } from './attempts';
+import { advanceLockout } from './attempts';
 import { verifyPin, verifyRecoveryAnswer } from './verify-secret';
 
 let family: TestFamily;
@@ -66,10 +66,10 @@ describe.each([
 
     it('is not lengthened when the clock moves backwards', async () => {
       family.services.clock.advance({ seconds: 20 });
-      await family.runQuery(getLockoutSec, kind);
+      await family.runQuery(advanceLockout, kind);
 
       family.services.clock.advance({ days: -1 });
-      expect(await family.runQuery(getLockoutSec, kind)).toBe(40);
+      expect(await family.runQuery(advanceLockout, kind)).toBe(40);
 
       family.services.clock.advance({ seconds: 40 });
       expect(await enterSecret(correctSecret)).toBeNull();

@@ -1,7 +1,7 @@
 import { deleteTask } from '@/core/tasks/task-commands';
 import { createTestFamily, type TestFamily } from '@test/test-family';
 
-import { getMemberTasks, isStillToDo } from './member-tasks';
+import { getMemberTasks, isIncomplete } from './member-tasks';
 import { requestRetry } from './review-commands';
 
 let family: TestFamily;
@@ -18,7 +18,10 @@ function getTasks() {
 
 async function listStatuses() {
   const { todayTasks } = await getTasks();
-  return todayTasks.map((progress) => ({ status: progress.status, isToDo: isStillToDo(progress) }));
+  return todayTasks.map((progress) => ({
+    status: progress.status,
+    isToDo: isIncomplete(progress),
+  }));
 }
 
 it("lists only the member's active tasks that are scheduled today", async () => {
@@ -66,5 +69,5 @@ it('keeps a retry from an earlier day, also of a deleted task', async () => {
   await family.runCommand(deleteTask, taskId);
   await family.advanceTime({ days: 20 });
 
-  expect(await getTasks()).toMatchObject({ todayTasks: [], otherOpenReports: [{ id: reportId }] });
+  expect(await getTasks()).toMatchObject({ todayTasks: [], otherReports: [{ id: reportId }] });
 });

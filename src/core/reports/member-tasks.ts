@@ -22,7 +22,7 @@ export interface TaskProgress {
 export interface MemberTasks {
   todayTasks: TaskProgress[];
   /** Pending and retry reports from earlier days, or of tasks that are no longer on today's list. */
-  otherOpenReports: Report[];
+  otherReports: Report[];
 }
 
 function getTaskStatus({
@@ -74,13 +74,13 @@ export async function getMemberTasks(context: Context, profileId: string): Promi
 
   return {
     todayTasks,
-    otherOpenReports: openReports.filter(
+    otherReports: openReports.filter(
       (report) => report.profileId === profileId && !listedIds.has(report.id),
     ),
   };
 }
 
 /** A task that may be repeated is done once the member has sent it once. */
-export function isStillToDo({ status, ownReports }: TaskProgress): boolean {
+export function isIncomplete({ status, ownReports }: TaskProgress): boolean {
   return status === 'retry' || (status === 'available' && ownReports.length === 0);
 }

@@ -4,6 +4,7 @@ import type { CommandContext } from '@/core/context';
 import { reports } from '@/core/database/schema';
 import { requireUsableProfile } from '@/core/profiles/profile-queries';
 import { RefusalError } from '@/core/refusal';
+import { deletePhotoAfterCommit } from '@/core/storage/report-photos';
 import { refreshStreak } from '@/core/streaks/refresh-streak';
 import { isAvailableTo, isScheduledOn, type Task } from '@/core/tasks/task';
 import { listTasks } from '@/core/tasks/task-queries';
@@ -28,16 +29,6 @@ function buildDetailColumns(
     note: details.note || null,
     photoUri: details.photoUri,
   };
-}
-
-export function deletePhotoAfterCommit(
-  { services, afterCommit }: CommandContext,
-  fileName: string | null,
-): void {
-  if (fileName !== null) {
-    // A file that cannot be deleted now is an orphan, which the next launch removes.
-    afterCommit(() => services.photos.deletePhoto(fileName).catch(() => undefined));
-  }
 }
 
 /** Inserts a pending report for `day` and returns its task. */

@@ -5,7 +5,7 @@ import { buildTransfer } from '@/core/ledger/ledger-entry';
 import { listEffectiveEntries, reverseEntries } from '@/core/ledger/reverse-entries';
 import { writeLedger } from '@/core/ledger/write-ledger';
 import { requireUsableProfile } from '@/core/profiles/profile-queries';
-import { getTodayRules } from '@/core/rules/rule-book';
+import { getTodayRules } from '@/core/rules/rule-config';
 import { calculateFitMin } from '@/core/rules/rule-set';
 import { createWholeNumberSchema, parseInput } from '@/core/validation';
 

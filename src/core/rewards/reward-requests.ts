@@ -11,9 +11,9 @@ import { RefusalError } from '@/core/refusal';
 import type { RewardRequest, RewardRequestStatus } from './reward';
 import { getMemberRewards, listOpenRewardRequests } from './reward-queries';
 
-type EntryOrigin = Pick<LedgerEntry, 'profileId' | 'title' | 'icon'> & { refId: string };
+type RequestEntryFields = Pick<LedgerEntry, 'profileId' | 'title' | 'icon'> & { refId: string };
 
-function getEntryOrigin(request: RewardRequest): EntryOrigin {
+function getRequestEntryFields(request: RewardRequest): RequestEntryFields {
   return {
     profileId: request.profileId,
     refId: request.id,
@@ -63,7 +63,7 @@ export async function requestReward(
   const minutes = Math.max(0, reward.costMin - unallocatedMin);
   await writeLedger(
     context,
-    buildTransfer({ ...getEntryOrigin(request), type: 'toReserve', minutes }),
+    buildTransfer({ ...getRequestEntryFields(request), type: 'toReserve', minutes }),
   );
   await db.insert(rewardRequests).values(request);
   if (profile.goalRewardId === rewardId) {
@@ -98,7 +98,7 @@ export async function giveReward(context: CommandContext, requestId: string): Pr
   const request = await changeRequestStatus(context, requestId, 'given');
   await writeLedger(context, [
     {
-      ...getEntryOrigin(request),
+      ...getRequestEntryFields(request),
       type: 'reserveSpend',
       bucket: 'reserved',
       minutes: -request.costMin,
@@ -111,7 +111,11 @@ export async function declineReward(context: CommandContext, requestId: string):
   const request = await changeRequestStatus(context, requestId, 'declined');
   await writeLedger(
     context,
-    buildTransfer({ ...getEntryOrigin(request), type: 'reserveRefund', minutes: request.costMin }),
+    buildTransfer({
+      ...getRequestEntryFields(request),
+      type: 'reserveRefund',
+      minutes: request.costMin,
+    }),
   );
 }
 

@@ -3,8 +3,8 @@ import { balances } from '@/core/database/schema';
 import { getBalance } from '@/core/ledger/balances';
 import { getPlanOnDay, type Plan } from '@/core/plans/plan';
 import { listProfiles } from '@/core/profiles/profile-queries';
-import { loadRuleBook } from '@/core/rules/rule-book';
-import { type RuleBook, selectRuleSet } from '@/core/rules/select-rule-set';
+import { loadRuleConfig } from '@/core/rules/rule-config';
+import { type RuleConfig, selectRuleSet } from '@/core/rules/select-rule-set';
 import { refreshStreak } from '@/core/streaks/refresh-streak';
 import { addDays, type Day, listDays } from '@/core/time/day';
 import { getDayStart } from '@/core/time/day-start';
@@ -47,21 +47,21 @@ async function rollOverProfile(
   context: Context,
   profileId: string,
   midnights: Midnight[],
-  ruleBook: RuleBook,
+  ruleConfig: RuleConfig,
 ): Promise<void> {
   const [firstMidnight] = midnights;
   const session = await findCurrentSession(context, profileId);
   if (firstMidnight && session?.state === 'paused') {
     const { closing, plan } = firstMidnight;
-    const rules = selectRuleSet(ruleBook, { profileId, day: closing.day, plan });
+    const rules = selectRuleSet(ruleConfig, { profileId, day: closing.day, plan });
     await refundSession(context, session, rules, closing);
   }
 
   let { todayMin } = await getBalance(context, profileId);
   const openings: DayOpening[] = [];
   for (const { closing, opening, plan } of midnights) {
-    const closingRules = selectRuleSet(ruleBook, { profileId, day: closing.day, plan });
-    const openingRules = selectRuleSet(ruleBook, { profileId, day: opening.day, plan });
+    const closingRules = selectRuleSet(ruleConfig, { profileId, day: closing.day, plan });
+    const openingRules = selectRuleSet(ruleConfig, { profileId, day: opening.day, plan });
     const rollover = calculateRollover(todayMin, closingRules, openingRules);
 
     const refId = `rollover:${opening.day}`;
@@ -81,7 +81,7 @@ async function rollOverProfile(
 export async function applyDueRollovers(context: Context): Promise<void> {
   const midnights = listDueMidnights(context);
   const premiumMidnights = midnights.filter(({ plan }) => plan === 'premium');
-  const ruleBook = await loadRuleBook(context, context.balanceDay);
+  const ruleConfig = await loadRuleConfig(context, context.balanceDay);
 
   // A profile that is read-only on Free still receives the midnights before Premium ended.
   for (const profile of await listProfiles({ ...context, plan: 'free' })) {
@@ -90,7 +90,7 @@ export async function applyDueRollovers(context: Context): Promise<void> {
         context,
         profile.id,
         profile.isReadOnly ? premiumMidnights : midnights,
-        ruleBook,
+        ruleConfig,
       );
     }
     await refreshStreak(context, profile.id, context.today);

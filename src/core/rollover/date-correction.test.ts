@@ -2,7 +2,7 @@ import { startTimer } from '@/core/timer/timer-commands';
 import { catchRefusal } from '@test/refusals';
 import { createTestFamily, type TestFamily } from '@test/test-family';
 
-import { adoptDeviceDate, isDeviceDateBehind } from './date-correction';
+import { isDeviceDateBehind, resetToDeviceDay } from './date-correction';
 
 let family: TestFamily;
 
@@ -15,7 +15,7 @@ beforeEach(async () => {
 
 function correctDate(dayCount: number) {
   family.services.clock.advance({ days: -dayCount });
-  return family.runCommand(adoptDeviceDate);
+  return family.runCommand(resetToDeviceDay);
 }
 
 it.each([

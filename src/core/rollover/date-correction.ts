@@ -22,7 +22,7 @@ export function isDeviceDateBehind({
  * Makes the device's date the current day, and reverses the net effect of the rollovers after it
  * as far as each bucket allows. Those days roll over again when they come.
  */
-export async function adoptDeviceDate(context: CommandContext): Promise<void> {
+export async function resetToDeviceDay(context: CommandContext): Promise<void> {
   if (!isDeviceDateBehind(context)) {
     throw new RefusalError({ code: 'alreadyHandled' });
   }

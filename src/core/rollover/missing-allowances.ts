@@ -5,7 +5,7 @@ import { ledgerEntries } from '@/core/database/schema';
 import { getBalance } from '@/core/ledger/balances';
 import type { Profile } from '@/core/profiles/profile';
 import { listUsableProfiles } from '@/core/profiles/profile-queries';
-import { loadRuleBook } from '@/core/rules/rule-book';
+import { loadRuleConfig } from '@/core/rules/rule-config';
 import type { RuleSet } from '@/core/rules/rule-set';
 import { selectRuleSet } from '@/core/rules/select-rule-set';
 
@@ -20,7 +20,7 @@ export interface MissingAllowance {
 /** Lists the profiles whose rules give an allowance today but who have not had one. */
 export async function listMissingAllowances(context: Context): Promise<MissingAllowance[]> {
   const { db, today, plan } = context;
-  const ruleBook = await loadRuleBook(context, today);
+  const ruleConfig = await loadRuleConfig(context, today);
   const grants = await db
     .select({ profileId: ledgerEntries.profileId })
     .from(ledgerEntries)
@@ -30,7 +30,7 @@ export async function listMissingAllowances(context: Context): Promise<MissingAl
     .filter((profile) => !grants.some(({ profileId }) => profileId === profile.id))
     .map((profile) => ({
       profile,
-      ruleSet: selectRuleSet(ruleBook, { profileId: profile.id, day: today, plan }),
+      ruleSet: selectRuleSet(ruleConfig, { profileId: profile.id, day: today, plan }),
     }))
     .filter(({ ruleSet }) => ruleSet.allowanceMin > 0);
 }

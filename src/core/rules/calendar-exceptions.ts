@@ -8,7 +8,7 @@ import { RefusalError, requireFound } from '@/core/refusal';
 import { type DayRange, listDays } from '@/core/time/day';
 import { parseInput } from '@/core/validation';
 
-import { listRuleSets } from './rule-book';
+import { listRuleSets } from './rule-config';
 import { type CalendarExceptionInput, calendarExceptionSchema } from './rule-set-schema';
 
 export async function deleteCalendarExceptions(

@@ -1,6 +1,6 @@
 import { addDays, type DayRange } from '@/core/time/day';
 
-import type { RuleBook } from './select-rule-set';
+import type { RuleConfig } from './select-rule-set';
 
 export interface ExceptionRange extends DayRange {
   /** `null` means no allowance. */
@@ -10,7 +10,7 @@ export interface ExceptionRange extends DayRange {
 /** Merges consecutive days with the same exception. `exceptionsByDay` must be in date order. */
 export function listExceptionRanges({
   exceptionsByDay,
-}: Pick<RuleBook, 'exceptionsByDay'>): ExceptionRange[] {
+}: Pick<RuleConfig, 'exceptionsByDay'>): ExceptionRange[] {
   const ranges: ExceptionRange[] = [];
   for (const { date, ruleSetId } of exceptionsByDay.values()) {
     const lastRange = ranges.at(-1);

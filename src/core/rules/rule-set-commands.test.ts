@@ -2,7 +2,7 @@ import { updateSettings } from '@/core/family/family-commands';
 import { catchRefusal } from '@test/refusals';
 import { createTestFamily, type TestFamily } from '@test/test-family';
 
-import { getTodayRules } from './rule-book';
+import { getTodayRules } from './rule-config';
 import type { RuleSet } from './rule-set';
 import { deleteRuleSet } from './rule-set-commands';
 

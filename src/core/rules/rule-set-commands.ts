@@ -8,7 +8,7 @@ import { RefusalError, requireFound } from '@/core/refusal';
 import { parseInput } from '@/core/validation';
 
 import { findDuplicateRuleSet } from './duplicate-rule-set';
-import { listRuleSets } from './rule-book';
+import { listRuleSets } from './rule-config';
 import { isFamilyDefault, type SpecialRange } from './rule-set';
 import { type RuleSetInput, ruleSetSchema } from './rule-set-schema';
 

@@ -9,7 +9,7 @@ import {
   type SpecialRange,
 } from './rule-set';
 
-export interface RuleBook {
+export interface RuleConfig {
   ruleSets: RuleSet[];
   exceptionsByDay: Map<Day, CalendarException>;
   weekendDays: Weekday[];
@@ -68,18 +68,18 @@ function findMostSpecific(ruleSets: RuleSet[]): RuleSet | undefined {
 
 /** Selects by exception date, then special day, then weekday or weekend, then default. */
 export function selectRuleSet(
-  ruleBook: RuleBook,
+  ruleConfig: RuleConfig,
   { profileId, day, plan }: RuleSetCriteria,
 ): RuleSet {
   if (plan === 'free') {
-    return requireFound(ruleBook.ruleSets.find(isFamilyDefault));
+    return requireFound(ruleConfig.ruleSets.find(isFamilyDefault));
   }
 
-  const candidates = ruleBook.ruleSets.filter(
+  const candidates = ruleConfig.ruleSets.filter(
     (ruleSet) => ruleSet.profileId === null || ruleSet.profileId === profileId,
   );
-  const exception = ruleBook.exceptionsByDay.get(day);
-  const dayType = ruleBook.weekendDays.includes(getWeekday(day)) ? 'weekend' : 'weekday';
+  const exception = ruleConfig.exceptionsByDay.get(day);
+  const dayType = ruleConfig.weekendDays.includes(getWeekday(day)) ? 'weekend' : 'weekday';
   const ruleSet = requireFound(
     candidates.find(({ id }) => id === exception?.ruleSetId) ??
       findMostSpecific(listSpecialRuleSets(candidates, day)) ??

@@ -3,12 +3,16 @@ import { z } from 'zod';
 
 import type { CommandContext, Context } from '@/core/context';
 import { reports } from '@/core/database/schema';
-import { deletePhotoAfterCommit } from '@/core/reports/report-commands';
 import type { StoredPhoto } from '@/core/services/photos';
 import { addDays, addMonths, type Day } from '@/core/time/day';
 import { parseInput } from '@/core/validation';
 
-import { getReportPhotoNames, listReportPhotos, sumSizeBytes } from './report-photos';
+import {
+  deletePhotoAfterCommit,
+  getReportPhotoNames,
+  listReportPhotos,
+  sumSizeBytes,
+} from './report-photos';
 
 export const PHOTO_AGES = ['year', 'threeMonths', 'month', 'week'] as const;
 export type PhotoAge = (typeof PHOTO_AGES)[number];

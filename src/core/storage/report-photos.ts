@@ -1,6 +1,6 @@
 import { and, isNotNull, type SQL } from 'drizzle-orm';
 
-import type { Context } from '@/core/context';
+import type { CommandContext, Context } from '@/core/context';
 import { reports } from '@/core/database/schema';
 import type { StoredPhoto } from '@/core/services/photos';
 
@@ -22,4 +22,14 @@ export async function listReportPhotos(context: Context): Promise<StoredPhoto[]>
 
 export function sumSizeBytes(files: { sizeBytes: number }[]): number {
   return files.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+}
+
+export function deletePhotoAfterCommit(
+  { services, afterCommit }: CommandContext,
+  fileName: string | null,
+): void {
+  if (fileName !== null) {
+    // A file that cannot be deleted now is an orphan, which the next launch removes.
+    afterCommit(() => services.photos.deletePhoto(fileName).catch(() => undefined));
+  }
 }

@@ -3,20 +3,14 @@ import { addDays } from '@/core/time/day';
 import { getDayStart } from '@/core/time/day-start';
 import { MS_PER_HOUR, MS_PER_MIN } from '@/core/time/duration';
 
-import { updateSession } from './refund-session';
-import { syncTimerNotifications } from './timer-notifications';
 import { listCurrentSessions } from './timer-queries';
-import { getSessionEndAt, type TimerSession } from './timer-session';
+import { getSessionEndAt, hasEndedBefore, type TimerSession } from './timer-session';
+import { updateSession } from './update-session';
 
 const CHECKPOINT_INTERVAL_MS = MS_PER_MIN;
 // With the device date far behind, the delay to the next midnight would overflow `setTimeout`.
 const MAX_CHECKPOINT_DELAY_MS = 24 * MS_PER_HOUR;
 const ENDED_SCREEN_TIMEOUT_MS = MS_PER_HOUR;
-const DELIVERY_TOLERANCE_MS = MS_PER_MIN;
-
-function hasEndedBefore(session: TimerSession, instant: number): boolean {
-  return session.state === 'ended' && getSessionEndAt(session) < instant;
-}
 
 /** Stores each session's remaining time, so that setting the clock back cannot return minutes. */
 export async function checkpointTimers(context: CommandContext): Promise<void> {
@@ -36,14 +30,4 @@ export function getNextCheckpointAt(
     .map((session) => Math.min(getSessionEndAt(session), now + CHECKPOINT_INTERVAL_MS));
   const midnightAt = getDayStart(addDays(today, 1), timeZone);
   return Math.min(midnightAt, now + MAX_CHECKPOINT_DELAY_MS, ...sessionInstants);
-}
-
-/** Schedules the notifications again, because a clock change or a reboot can shift or drop them. */
-export async function rescheduleTimerNotifications(context: CommandContext): Promise<void> {
-  for (const session of await listCurrentSessions(context)) {
-    // Cancelling for a session that has just ended could suppress its notification.
-    if (session.state !== 'ended' || hasEndedBefore(session, context.now - DELIVERY_TOLERANCE_MS)) {
-      await syncTimerNotifications(context, session);
-    }
-  }
 }

@@ -1,20 +1,11 @@
-import { eq } from 'drizzle-orm';
-
 import type { Context } from '@/core/context';
-import { timerSessions } from '@/core/database/schema';
 import { getBalance } from '@/core/ledger/balances';
 import { buildTransfer, type LedgerEntry } from '@/core/ledger/ledger-entry';
 import { writeLedger } from '@/core/ledger/write-ledger';
 import type { DayRules } from '@/core/rules/rule-set';
 
 import { calculateRefund, type TimerRefund, type TimerSession } from './timer-session';
-
-export async function updateSession(
-  { db }: Context,
-  { id, ...fields }: TimerSession,
-): Promise<void> {
-  await db.update(timerSessions).set(fields).where(eq(timerSessions.id, id));
-}
+import { updateSession } from './update-session';
 
 /** Stops `session` and returns its unused minutes to the day of `timestamp`. */
 export async function refundSession(

@@ -4,11 +4,11 @@ import { TRANSFER_MIN_RANGE } from '@/core/ledger/transfer-schema';
 import { writeLedger } from '@/core/ledger/write-ledger';
 import { requireUsableProfile } from '@/core/profiles/profile-queries';
 import { RefusalError } from '@/core/refusal';
-import { getTodayRules } from '@/core/rules/rule-book';
+import { getTodayRules } from '@/core/rules/rule-config';
 import { SEC_PER_MIN } from '@/core/time/duration';
 import { createWholeNumberSchema, parseInput } from '@/core/validation';
 
-import { refundSession, updateSession } from './refund-session';
+import { refundSession } from './refund-session';
 import { syncTimerNotifications } from './timer-notifications';
 import { findCurrentSession } from './timer-queries';
 import {
@@ -17,6 +17,7 @@ import {
   type TimerSession,
   type TimerState,
 } from './timer-session';
+import { updateSession } from './update-session';
 
 const debitMinSchema = createWholeNumberSchema(TRANSFER_MIN_RANGE);
 

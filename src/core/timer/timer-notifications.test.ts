@@ -3,8 +3,8 @@ import type { FakeNotifications } from '@test/fakes/fake-notifications';
 import { catchRefusal } from '@test/refusals';
 import { createTestFamily, type TestFamily } from '@test/test-family';
 
-import { rescheduleTimerNotifications } from './checkpoint-timers';
 import { pauseTimer, resumeTimer, startTimer, stopTimer } from './timer-commands';
+import { rescheduleTimerNotifications } from './timer-notifications';
 
 let family: TestFamily;
 let notifications: FakeNotifications;

@@ -3,11 +3,13 @@ import { type Family, requireFamily } from '@/core/family/family-queries';
 import { listProfiles } from '@/core/profiles/profile-queries';
 import { refuseOnFailure, requireFound } from '@/core/refusal';
 import type { LocalNotification, NotificationService } from '@/core/services/notifications';
-import { SEC_PER_MIN } from '@/core/time/duration';
+import { MS_PER_MIN, SEC_PER_MIN } from '@/core/time/duration';
 
-import type { TimerSession } from './timer-session';
+import { listCurrentSessions } from './timer-queries';
+import { hasEndedBefore, type TimerSession } from './timer-session';
 
 export const TIMER_WARNING_MIN = 5;
+const DELIVERY_TOLERANCE_MS = MS_PER_MIN;
 
 function getWarningId(session: TimerSession): string {
   return `${session.notificationId}-warning`;
@@ -74,4 +76,14 @@ export async function syncTimerNotifications(
       code: 'notificationFailed',
     }),
   );
+}
+
+/** Schedules the notifications again, because a clock change or a reboot can shift or drop them. */
+export async function rescheduleTimerNotifications(context: CommandContext): Promise<void> {
+  for (const session of await listCurrentSessions(context)) {
+    // Cancelling for a session that has just ended could suppress its notification.
+    if (session.state !== 'ended' || hasEndedBefore(session, context.now - DELIVERY_TOLERANCE_MS)) {
+      await syncTimerNotifications(context, session);
+    }
+  }
 }

@@ -39,3 +39,7 @@ export function calculateRefund(
   const refundMin = Math.min(session.debitMin, Math.round(session.remainingSec / SEC_PER_MIN));
   return { refundMin, toBankMin: Math.max(0, refundMin - calculateFitMin(todayMin, rules)) };
 }
+
+export function hasEndedBefore(session: TimerSession, instant: number): boolean {
+  return session.state === 'ended' && getSessionEndAt(session) < instant;
+}

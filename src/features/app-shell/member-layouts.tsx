@@ -29,7 +29,7 @@ function ProfilePickerRedirect(): null {
  * The router compares a parameter only when it is the whole route name. Without this layout the
  * name is `member/[profileId]`, and a path to a sibling opens the current member's screen.
  */
-export function MembersLayout(): ReactElement {
+export function MemberRootLayout(): ReactElement {
   return <Stack screenOptions={STACK_OPTIONS} />;
 }
 

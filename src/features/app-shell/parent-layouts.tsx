@@ -22,13 +22,13 @@ export function ParentLayout(): ReactElement {
 }
 
 export function ParentTabsLayout(): ReactElement {
-  const waitingCount = usePendingReviewCount();
+  const pendingCount = usePendingReviewCount();
 
   return (
     <TabNavigator
       tabs={[
         { routeName: 'index', label: 'Today', icon: HouseIcon },
-        { routeName: 'review', label: 'Review', icon: TrayIcon, waitingCount },
+        { routeName: 'review', label: 'Review', icon: TrayIcon, pendingCount },
         { routeName: 'plan', label: 'Plan', icon: ListChecksIcon },
         { routeName: 'history', label: 'History', icon: ChartBarIcon },
         { routeName: 'more', label: 'More', icon: DotsThreeOutlineIcon },

@@ -1,7 +1,7 @@
 import { PushPinIcon } from 'phosphor-react-native/src/icons/PushPin';
 import type { ReactElement } from 'react';
 
-import { type RuleBook, selectRuleSet } from '@/core/rules/select-rule-set';
+import { type RuleConfig, selectRuleSet } from '@/core/rules/select-rule-set';
 import type { Day } from '@/core/time/day';
 import type { DayNote } from '@/features/common/calendar/day-cell';
 import { DAY_TYPE_TILES } from '@/features/common/calendar/day-type-tiles';
@@ -17,14 +17,14 @@ import { Row } from '@/ui/layout/stacks';
 const EXCEPTION_MARK = { icon: PushPinIcon, tint: 'yellow' } as const;
 
 interface AllowanceGridProps {
-  ruleBook: RuleBook;
+  ruleConfig: RuleConfig;
   selection: RangeSelection;
 }
 
-export function AllowanceGrid({ ruleBook, selection }: AllowanceGridProps): ReactElement {
+export function AllowanceGrid({ ruleConfig, selection }: AllowanceGridProps): ReactElement {
   const { plan, today } = useAppStatus();
   const { profile, selectProfile } = useSelectedProfile();
-  const { ruleSets, exceptionsByDay } = ruleBook;
+  const { ruleSets, exceptionsByDay } = ruleConfig;
   const hasProfileRuleSets = useUsableProfiles().some(({ id }) =>
     ruleSets.some(({ profileId }) => profileId === id),
   );
@@ -34,7 +34,7 @@ export function AllowanceGrid({ ruleBook, selection }: AllowanceGridProps): Reac
     if (day < today) {
       return {};
     }
-    const ruleSet = selectRuleSet(ruleBook, { profileId: profile.id, day, plan });
+    const ruleSet = selectRuleSet(ruleConfig, { profileId: profile.id, day, plan });
     const text = String(ruleSet.allowanceMin);
     if (exceptionsByDay.has(day)) {
       return { ...EXCEPTION_MARK, text, label: `${text} min, exception` };

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
-import type { RuleBook } from '@/core/rules/select-rule-set';
+import type { RuleConfig } from '@/core/rules/select-rule-set';
 import type { DayRange } from '@/core/time/day';
 import { AllowanceOffer } from '@/features/common/calendar/allowance-offer';
 import { SelectionFooter } from '@/features/common/calendar/selection-summary';
 import { useRangeSelection } from '@/features/common/calendar/use-range-selection';
 import { PageFallback } from '@/features/common/query-view';
 import { useAppStatus } from '@/state/app-status';
-import { useRuleBook } from '@/state/rules';
+import { useRuleConfig } from '@/state/rules';
 import { Button } from '@/ui/components/button';
 import { EmptyState } from '@/ui/components/empty-state';
 import { PageScreen } from '@/ui/layout/page-screen';
@@ -18,7 +18,7 @@ import { ExceptionList } from './exception-list';
 import { ExceptionSheet } from './exception-sheet';
 import { LockedCalendar } from './locked-calendar';
 
-function EditableCalendar({ ruleBook }: { ruleBook: RuleBook }): ReactElement {
+function EditableCalendar({ ruleConfig }: { ruleConfig: RuleConfig }): ReactElement {
   const selection = useRangeSelection();
   const [editedRange, setEditedRange] = useState<DayRange>();
   const { range } = selection;
@@ -34,8 +34,8 @@ function EditableCalendar({ ruleBook }: { ruleBook: RuleBook }): ReactElement {
   return (
     <PageScreen title="Calendar" footer={footer}>
       <AllowanceOffer />
-      <AllowanceGrid ruleBook={ruleBook} selection={selection} />
-      {ruleBook.exceptionsByDay.size === 0 ? (
+      <AllowanceGrid ruleConfig={ruleConfig} selection={selection} />
+      {ruleConfig.exceptionsByDay.size === 0 ? (
         <EmptyState
           illustration="noExceptions"
           title="No exceptions planned"
@@ -44,13 +44,13 @@ function EditableCalendar({ ruleBook }: { ruleBook: RuleBook }): ReactElement {
         />
       ) : (
         <Section title="Exceptions">
-          <ExceptionList ruleBook={ruleBook} onPress={setEditedRange} />
+          <ExceptionList ruleConfig={ruleConfig} onPress={setEditedRange} />
         </Section>
       )}
       {editedRange && (
         <ExceptionSheet
           range={editedRange}
-          ruleBook={ruleBook}
+          ruleConfig={ruleConfig}
           onChanged={() => {
             setEditedRange(undefined);
             selection.clearRange();
@@ -64,14 +64,14 @@ function EditableCalendar({ ruleBook }: { ruleBook: RuleBook }): ReactElement {
 
 export function CalendarScreen(): ReactElement {
   const { plan } = useAppStatus();
-  const ruleBookQuery = useRuleBook();
+  const ruleConfigQuery = useRuleConfig();
 
-  if (!ruleBookQuery.data) {
-    return <PageFallback title="Calendar" query={ruleBookQuery} />;
+  if (!ruleConfigQuery.data) {
+    return <PageFallback title="Calendar" query={ruleConfigQuery} />;
   }
   return plan === 'premium' ? (
-    <EditableCalendar ruleBook={ruleBookQuery.data} />
+    <EditableCalendar ruleConfig={ruleConfigQuery.data} />
   ) : (
-    <LockedCalendar ruleBook={ruleBookQuery.data} />
+    <LockedCalendar ruleConfig={ruleConfigQuery.data} />
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { joinCaption } from '@/core/format/phrases';
 import { listExceptionRanges } from '@/core/rules/exception-ranges';
-import type { RuleBook } from '@/core/rules/select-rule-set';
+import type { RuleConfig } from '@/core/rules/select-rule-set';
 import type { DayRange } from '@/core/time/day';
 import { describeOwner } from '@/features/common/calendar/rule-set-display';
 import { useDateFormatter } from '@/state/app-status';
@@ -14,14 +14,14 @@ import { ButtonRow } from '@/ui/components/list-row';
 import { ExceptionTile } from './exception-tile';
 
 interface ExceptionListProps {
-  ruleBook: RuleBook;
+  ruleConfig: RuleConfig;
   /** Replaces the caret of each row. */
   actionLabel?: string;
   onPress: (range: DayRange) => void;
 }
 
 export function ExceptionList({
-  ruleBook,
+  ruleConfig,
   actionLabel,
   onPress,
 }: ExceptionListProps): ReactElement {
@@ -30,8 +30,8 @@ export function ExceptionList({
 
   return (
     <ListCard>
-      {listExceptionRanges(ruleBook).map(({ ruleSetId, ...range }) => {
-        const ruleSet = ruleBook.ruleSets.find(({ id }) => id === ruleSetId);
+      {listExceptionRanges(ruleConfig).map(({ ruleSetId, ...range }) => {
+        const ruleSet = ruleConfig.ruleSets.find(({ id }) => id === ruleSetId);
         return (
           <ButtonRow
             key={range.startDay}

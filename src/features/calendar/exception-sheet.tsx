@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { joinCaption } from '@/core/format/phrases';
 import { saveCalendarExceptions } from '@/core/rules/calendar-exceptions';
 import { listExceptionRanges } from '@/core/rules/exception-ranges';
-import type { RuleBook } from '@/core/rules/select-rule-set';
+import type { RuleConfig } from '@/core/rules/select-rule-set';
 import type { DayRange } from '@/core/time/day';
 import { describeOwner } from '@/features/common/calendar/rule-set-display';
 import { useAction } from '@/features/common/use-action';
@@ -19,7 +19,7 @@ import { useRemoveExceptions } from './use-remove-exceptions';
 
 interface ExceptionSheetProps {
   range: DayRange;
-  ruleBook: RuleBook;
+  ruleConfig: RuleConfig;
   onChanged: () => void;
   onClose: () => void;
 }
@@ -27,7 +27,7 @@ interface ExceptionSheetProps {
 /** Assigns a rule set or no allowance to the days of `range`, or removes their exceptions. */
 export function ExceptionSheet({
   range: { startDay, endDay },
-  ruleBook,
+  ruleConfig,
   onChanged,
   onClose,
 }: ExceptionSheetProps): ReactElement {
@@ -43,7 +43,7 @@ export function ExceptionSheet({
     showSuccess('Exception saved');
   });
 
-  const overlappingExceptions = listExceptionRanges(ruleBook).filter(
+  const overlappingExceptions = listExceptionRanges(ruleConfig).filter(
     (exception) => exception.startDay <= endDay && startDay <= exception.endDay,
   );
   const enclosingException = overlappingExceptions.find(
@@ -57,7 +57,7 @@ export function ExceptionSheet({
       caption: joinCaption('0 min', familyScope),
       leading: <ExceptionTile />,
     },
-    ...ruleBook.ruleSets.map((ruleSet) => ({
+    ...ruleConfig.ruleSets.map((ruleSet) => ({
       value: ruleSet.id,
       label: ruleSet.name,
       caption: joinCaption(

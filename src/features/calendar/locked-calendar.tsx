@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { RuleBook } from '@/core/rules/select-rule-set';
+import type { RuleConfig } from '@/core/rules/select-rule-set';
 import type { DayRange } from '@/core/time/day';
 import { openPaywall } from '@/features/common/open-paywall';
 import { useDateFormatter } from '@/state/app-status';
@@ -14,11 +14,11 @@ import { ExceptionList } from './exception-list';
 import { useRemoveExceptions } from './use-remove-exceptions';
 
 /** The calendar on Free, with the exceptions that were kept after a downgrade. */
-export function LockedCalendar({ ruleBook }: { ruleBook: RuleBook }): ReactElement {
+export function LockedCalendar({ ruleConfig }: { ruleConfig: RuleConfig }): ReactElement {
   const { formatDayRange } = useDateFormatter();
   const [rangeToRemove, setRangeToRemove] = useState<DayRange>();
   const removeAction = useRemoveExceptions(() => setRangeToRemove(undefined));
-  const hasExceptions = ruleBook.exceptionsByDay.size > 0;
+  const hasExceptions = ruleConfig.exceptionsByDay.size > 0;
 
   return (
     <PageScreen title="Calendar">
@@ -34,7 +34,7 @@ export function LockedCalendar({ ruleBook }: { ruleBook: RuleBook }): ReactEleme
           <Text color="textSecondary">
             Your everyday rules apply on these days unless you go back to Premium.
           </Text>
-          <ExceptionList ruleBook={ruleBook} actionLabel="Remove" onPress={setRangeToRemove} />
+          <ExceptionList ruleConfig={ruleConfig} actionLabel="Remove" onPress={setRangeToRemove} />
         </Section>
       )}
       {rangeToRemove && (

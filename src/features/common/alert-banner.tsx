@@ -1,8 +1,8 @@
 import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
 import type { ReactElement } from 'react';
 
+import { useAlertStatus } from '@/state/notifications';
 import { useServices } from '@/state/services';
-import { useAlertStatus } from '@/state/timer';
 import { Banner } from '@/ui/components/banner';
 
 import { useAction } from './use-action';

@@ -2,7 +2,6 @@ import { useRef, useState } from 'react';
 
 import { getRefusal } from '@/core/refusal';
 import { reportCrash } from '@/core/telemetry/crash-report';
-import { useParentMode } from '@/state/parent-mode';
 import { useServices } from '@/state/services';
 import { useFeedback } from '@/ui/overlays/feedback';
 
@@ -60,20 +59,4 @@ export function useAction<Args extends unknown[]>(
   }
 
   return { run, isPending };
-}
-
-/** Returns a function that shows a success toast whose Undo button runs `undo`. */
-export function useUndoToast(): (text: string, undo: () => Promise<unknown>) => void {
-  const { showSuccess } = useFeedback();
-  const { getIsUnlocked } = useParentMode();
-  const undoAction = useAction(async (undo: () => Promise<unknown>) => {
-    await undo();
-    showSuccess('Undone');
-  });
-  return (text, undo) => {
-    // A command can finish after Parent Mode has locked, and its Undo must not reach a child.
-    if (getIsUnlocked()) {
-      showSuccess(text, { label: 'Undo', onPress: () => undoAction.run(undo) });
-    }
-  };
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { adoptDeviceDate, isDeviceDateBehind } from '@/core/rollover/date-correction';
+import { isDeviceDateBehind, resetToDeviceDay } from '@/core/rollover/date-correction';
 import { useAction } from '@/features/common/use-action';
 import { useAppStatus, useDateFormatter } from '@/state/app-status';
 import { useCore } from '@/state/core';
@@ -15,8 +15,8 @@ export function DateNotice(): ReactElement | null {
   const { formatDay } = useDateFormatter();
   const { showSuccess } = useFeedback();
   const [isConfirming, setIsConfirming] = useState(false);
-  const adoptAction = useAction(async () => {
-    await runCommand(adoptDeviceDate);
+  const resetAction = useAction(async () => {
+    await runCommand(resetToDeviceDay);
     setIsConfirming(false);
     showSuccess('Date corrected');
   });
@@ -37,7 +37,7 @@ export function DateNotice(): ReactElement | null {
           title={`Go back to ${formatDay(deviceDay, 'withYear')}?`}
           message="Allowances for the days that haven’t come yet are taken back, and given again on those days. Minutes earned from tasks stay."
           confirmLabel="Use today’s date"
-          onConfirm={adoptAction.run}
+          onConfirm={resetAction.run}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -32,8 +32,8 @@ function describeDay({ taskCount, earnedMin, usedMin }: DaySummary): string {
 function StatusLines({ summary }: { summary: ProfileSummary }): ReactElement {
   const { profile, streak, timerSession } = summary;
   const { data: queue } = useReviewQueue();
-  const waitingItems = queue ? [...queue.reports, ...queue.rewardRequests] : [];
-  const waitingCount = waitingItems.filter((item) => item.profileId === profile.id).length;
+  const pendingItems = queue ? [...queue.reports, ...queue.rewardRequests] : [];
+  const pendingCount = pendingItems.filter((item) => item.profileId === profile.id).length;
 
   return (
     <>
@@ -42,7 +42,7 @@ function StatusLines({ summary }: { summary: ProfileSummary }): ReactElement {
           ? 'Minutes are kept'
           : joinCaption(
               describeStreak(streak.current),
-              waitingCount > 0 && `${waitingCount} waiting`,
+              pendingCount > 0 && `${pendingCount} waiting`,
             )}
       </Text>
       {timerSession && isActiveSession(timerSession) && (

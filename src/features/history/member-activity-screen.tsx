@@ -47,7 +47,7 @@ function describeYesterday({ taskCount, earnedMin, usedMin }: DaySummary): strin
     : 'It was a quiet day. Today is a new one.';
 }
 
-function StreakCard({ streak }: { streak: Streak }): ReactElement {
+function MemberStreakCard({ streak }: { streak: Streak }): ReactElement {
   const { isNarrow } = useScreenSize();
 
   return (
@@ -102,7 +102,7 @@ export function MemberActivityScreen(): ReactElement {
 
   return (
     <PageScreen title="My activity">
-      <StreakCard streak={streak} />
+      <MemberStreakCard streak={streak} />
       {yesterday && (
         <Card tint="yellow" accessible style={{ gap: spacing.xxs }}>
           <Text variant="overline" tint="yellow">

@@ -19,14 +19,14 @@ import { BalanceCards } from './balance-cards';
 import { NewDayGreeting } from './new-day-greeting';
 import { TaskList } from './task-list';
 import { TodayCard } from './today-card';
-import { useMemberNews } from './use-member-news';
+import { useVisitChanges } from './use-visit-changes';
 
 export function MemberHomeScreen(): ReactElement {
   const { today } = useAppStatus();
   const { formatDay } = useDateFormatter();
   const { profile, streak } = useMember();
   const tasksQuery = useMemberTasks(profile.id);
-  const news = useMemberNews();
+  const visitChanges = useVisitChanges();
 
   return (
     <TabScreen
@@ -39,7 +39,7 @@ export function MemberHomeScreen(): ReactElement {
     >
       <TodayCard />
       <BalanceCards />
-      {news?.isFirstVisitToday && <NewDayGreeting />}
+      {visitChanges?.isFirstVisitToday && <NewDayGreeting />}
       <QueryView query={tasksQuery}>{(tasks) => <TaskList {...tasks} />}</QueryView>
       <ListCard>
         <ButtonRow

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
-import { isStillToDo, type MemberTasks, type TaskProgress } from '@/core/reports/member-tasks';
+import { isIncomplete, type MemberTasks, type TaskProgress } from '@/core/reports/member-tasks';
 import type { Report } from '@/core/reports/report';
 import { groupByTimeOfDay } from '@/features/common/time-of-day';
 import { Card, ListCard } from '@/ui/components/card';
@@ -58,7 +58,7 @@ function TodayTasks({ tasks }: { tasks: TaskProgress[] }): ReactElement {
     );
   }
 
-  const doneCount = tasks.length - tasks.filter(isStillToDo).length;
+  const doneCount = tasks.length - tasks.filter(isIncomplete).length;
   const groups = groupByTimeOfDay(tasks, ({ task }) => task.timeOfDay);
   return (
     <Section
@@ -91,14 +91,14 @@ function TodayTasks({ tasks }: { tasks: TaskProgress[] }): ReactElement {
 /** Memoized, because its screen also renders for each change of the balance or the timer. */
 export const TaskList = memo(function TaskList({
   todayTasks,
-  otherOpenReports,
+  otherReports,
 }: MemberTasks): ReactElement {
   return (
     <>
       <TodayTasks tasks={todayTasks} />
-      {otherOpenReports.length > 0 && (
+      {otherReports.length > 0 && (
         <Section title="From earlier">
-          <ListCard>{otherOpenReports.map(renderReport)}</ListCard>
+          <ListCard>{otherReports.map(renderReport)}</ListCard>
         </Section>
       )}
     </>

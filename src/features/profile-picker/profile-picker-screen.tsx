@@ -22,17 +22,17 @@ import { SingleProfileTile } from './single-profile-tile';
 const SCENE_HEIGHT_FRACTION = 0.24;
 
 function ParentButton(): ReactElement {
-  const waitingCount = usePendingReviewCount() ?? 0;
+  const pendingCount = usePendingReviewCount() ?? 0;
 
   return (
     <View>
       <HeaderButton
         label="Parent"
-        accessibilityLabel={waitingCount > 0 ? `Parent, ${waitingCount} waiting` : 'Parent'}
+        accessibilityLabel={pendingCount > 0 ? `Parent, ${pendingCount} waiting` : 'Parent'}
         icon={LockSimpleIcon}
         onPress={() => router.navigate('/pin')}
       />
-      <CountBadge count={waitingCount} position={{ top: -6, right: -6 }} />
+      <CountBadge count={pendingCount} position={{ top: -6, right: -6 }} />
     </View>
   );
 }

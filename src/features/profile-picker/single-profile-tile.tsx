@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { formatCount } from '@/core/format/quantities';
 import type { ProfileSummary } from '@/core/profiles/profile-summaries';
-import { isStillToDo } from '@/core/reports/member-tasks';
+import { isIncomplete } from '@/core/reports/member-tasks';
 import { describeStreak } from '@/features/common/streak-display';
 import { useMemberTasks } from '@/state/tasks';
 import { ListRow } from '@/ui/components/list-row';
@@ -17,7 +17,7 @@ import { ProfileTile } from './profile-tile';
 export function SingleProfileTile({ summary }: { summary: ProfileSummary }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const toDoCount = useMemberTasks(summary.profile.id).data?.todayTasks.filter(isStillToDo).length;
+  const toDoCount = useMemberTasks(summary.profile.id).data?.todayTasks.filter(isIncomplete).length;
 
   return (
     <ProfileTile summary={summary} size="large">

@@ -16,7 +16,7 @@ interface RestDayPickerProps {
   selection: RangeSelection;
   profileCount: number;
   /** Lists the names of the selected profiles for which `day` is a rest day. */
-  listRestingNames: (day: Day) => string[];
+  listRestDayProfileNames: (day: Day) => string[];
   onChange: (range: DayRange, isRestDay: boolean) => void;
 }
 
@@ -25,14 +25,14 @@ export function RestDayPicker({
   selectableRange,
   selection,
   profileCount,
-  listRestingNames,
+  listRestDayProfileNames,
   onChange,
 }: RestDayPickerProps): ReactElement {
   const yesterday = addDays(useAppStatus().today, -1);
   const { formatDay } = useDateFormatter();
 
   function getDayNote(day: Day): DayNote {
-    const names = listRestingNames(day);
+    const names = listRestDayProfileNames(day);
     if (names.length === 0) {
       return {};
     }
@@ -50,7 +50,7 @@ export function RestDayPicker({
         <SwitchRow
           title="Yesterday"
           caption={joinCaption(formatDay(yesterday, 'medium'), getDayNote(yesterday).label)}
-          value={listRestingNames(yesterday).length === profileCount}
+          value={listRestDayProfileNames(yesterday).length === profileCount}
           onChange={(isRestDay) => onChange({ startDay: yesterday, endDay: yesterday }, isRestDay)}
         />
       </ListCard>

@@ -12,7 +12,7 @@ import { useAction } from '@/features/common/use-action';
 import { useAppStatus } from '@/state/app-status';
 import { useCore } from '@/state/core';
 import { useUsableProfiles } from '@/state/profiles';
-import { useRestDays } from '@/state/rules';
+import { useRestDays } from '@/state/streaks';
 import { Button } from '@/ui/components/button';
 import { Text } from '@/ui/components/text';
 import { PageScreen } from '@/ui/layout/page-screen';
@@ -26,15 +26,19 @@ const MAX_OFFSET_DAY_COUNT = 365;
 
 interface RangeButtonsProps {
   /** For each selected day, the number of selected profiles that have it as a rest day. */
-  restingCounts: number[];
+  restDayProfileCounts: number[];
   profileCount: number;
   onChange: (isRestDay: boolean) => void;
 }
 
-function RangeButtons({ restingCounts, profileCount, onChange }: RangeButtonsProps): ReactElement {
+function RangeButtons({
+  restDayProfileCounts,
+  profileCount,
+  onChange,
+}: RangeButtonsProps): ReactElement {
   return (
     <Row wrap gap="xs">
-      {restingCounts.some((count) => count > 0) && (
+      {restDayProfileCounts.some((count) => count > 0) && (
         <Button
           label="Unmark"
           variant="secondary"
@@ -42,9 +46,9 @@ function RangeButtons({ restingCounts, profileCount, onChange }: RangeButtonsPro
           style={{ flexGrow: 1 }}
         />
       )}
-      {restingCounts.some((count) => count < profileCount) && (
+      {restDayProfileCounts.some((count) => count < profileCount) && (
         <Button
-          label={`Mark ${formatCount(restingCounts.length, 'day')}`}
+          label={`Mark ${formatCount(restDayProfileCounts.length, 'day')}`}
           onPress={() => onChange(true)}
           style={{ flexGrow: 1 }}
         />
@@ -75,7 +79,7 @@ function RestDaysEditor({ selectableRange, restDays }: RestDaysEditorProps): Rea
     showSuccess(`${subject} ${isRestDay ? 'marked' : 'removed'}`);
   });
 
-  function listRestingNames(day: Day): string[] {
+  function listRestDayProfileNames(day: Day): string[] {
     return profiles.filter(({ id }) => restDays.get(id)?.has(day)).map(({ name }) => name);
   }
 
@@ -83,7 +87,7 @@ function RestDaysEditor({ selectableRange, restDays }: RestDaysEditorProps): Rea
   const footer = range && (
     <SelectionFooter selection={selection}>
       <RangeButtons
-        restingCounts={listDays(range).map((day) => listRestingNames(day).length)}
+        restDayProfileCounts={listDays(range).map((day) => listRestDayProfileNames(day).length)}
         profileCount={profiles.length}
         onChange={(isRestDay) => changeAction.run(range, isRestDay)}
       />
@@ -105,7 +109,7 @@ function RestDaysEditor({ selectableRange, restDays }: RestDaysEditorProps): Rea
         selectableRange={selectableRange}
         selection={selection}
         profileCount={profiles.length}
-        listRestingNames={listRestingNames}
+        listRestDayProfileNames={listRestDayProfileNames}
         onChange={changeAction.run}
       />
     </PageScreen>

@@ -6,7 +6,8 @@ import { approveReportPartially, undoReviews } from '@/core/reports/review-comma
 import type { PendingReport } from '@/core/reports/review-queue';
 import { createWholeNumberSchema, findInputError } from '@/core/validation';
 import { describeAward } from '@/features/common/award-message';
-import { useAction, useUndoToast } from '@/features/common/use-action';
+import { useAction } from '@/features/common/use-action';
+import { useUndoToast } from '@/features/common/use-undo-toast';
 import { useCore } from '@/state/core';
 import { Avatar } from '@/ui/components/avatar';
 import { Button } from '@/ui/components/button';

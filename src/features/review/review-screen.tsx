@@ -50,7 +50,7 @@ function ReadOnlyNotice({ itemCount }: { itemCount: number }): ReactElement {
   );
 }
 
-function describeWaiting(pendingCount: number | undefined): string {
+function describePendingCount(pendingCount: number | undefined): string {
   if (pendingCount === undefined) {
     return 'Tasks and rewards';
   }
@@ -64,7 +64,7 @@ export function ReviewScreen(): ReactElement {
 
   return (
     <TabScreen
-      overline={describeWaiting(pendingCount)}
+      overline={describePendingCount(pendingCount)}
       title="Review"
       actions={<LockButton />}
       scrollRef={scrollRef}

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 
 import type { PendingRewardRequest } from '@/core/reports/review-queue';
 import { declineReward, giveReward, undoRewardDecision } from '@/core/rewards/reward-requests';
-import { useAction, useUndoToast } from '@/features/common/use-action';
+import { useAction } from '@/features/common/use-action';
+import { useUndoToast } from '@/features/common/use-undo-toast';
 import { useCore } from '@/state/core';
 import { Button } from '@/ui/components/button';
 import { Card } from '@/ui/components/card';

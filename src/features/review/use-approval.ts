@@ -1,6 +1,7 @@
 import { approveReports, undoReviews } from '@/core/reports/review-commands';
 import { describeAward } from '@/features/common/award-message';
-import { type Action, useAction, useUndoToast } from '@/features/common/use-action';
+import { type Action, useAction } from '@/features/common/use-action';
+import { useUndoToast } from '@/features/common/use-undo-toast';
 import { useCore } from '@/state/core';
 
 /** Approves reports in full and offers to undo it. */

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { RuleSet } from '@/core/rules/rule-set';
 import { deleteRuleSet } from '@/core/rules/rule-set-commands';
-import type { RuleBook } from '@/core/rules/select-rule-set';
+import type { RuleConfig } from '@/core/rules/select-rule-set';
 import { RuleSetTile } from '@/features/common/calendar/rule-set-display';
 import { useAction } from '@/features/common/use-action';
 import { useDateFormatter } from '@/state/app-status';
@@ -19,14 +19,14 @@ import { RuleSummary } from './rule-summary';
 
 interface ReadOnlyRulesSheetProps {
   ruleSet: RuleSet;
-  ruleBook: RuleBook;
+  ruleConfig: RuleConfig;
   onClose: () => void;
 }
 
 /** Shows a rule set that was kept after a downgrade, and can delete it. */
 export function ReadOnlyRulesSheet({
   ruleSet,
-  ruleBook,
+  ruleConfig,
   onClose,
 }: ReadOnlyRulesSheetProps): ReactElement {
   const { runCommand } = useCore();
@@ -43,7 +43,7 @@ export function ReadOnlyRulesSheet({
     return (
       <ConfirmSheet
         title="Delete rules?"
-        message={describeDeletion(ruleSet, ruleBook, dateFormatter)}
+        message={describeDeletion(ruleSet, ruleConfig, dateFormatter)}
         confirmLabel="Delete"
         isDestructive
         onConfirm={deleteAction.run}

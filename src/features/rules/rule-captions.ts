@@ -2,7 +2,7 @@ import type { DateFormatter } from '@/core/format/date-formatter';
 import { formatList } from '@/core/format/phrases';
 import { listExceptionRanges } from '@/core/rules/exception-ranges';
 import type { RuleSet } from '@/core/rules/rule-set';
-import type { RuleBook } from '@/core/rules/select-rule-set';
+import type { RuleConfig } from '@/core/rules/select-rule-set';
 
 const MAX_CAPTION_ITEM_COUNT = 2;
 const MAX_DELETION_RANGE_COUNT = 6;
@@ -48,10 +48,10 @@ export function describePrecedence(
 /** States the consequence of deleting `ruleSet`, with the calendar exceptions that use it. */
 export function describeDeletion(
   ruleSet: RuleSet,
-  ruleBook: Pick<RuleBook, 'exceptionsByDay'>,
+  ruleConfig: Pick<RuleConfig, 'exceptionsByDay'>,
   { formatDayRange }: DateFormatter,
 ): string {
-  const ranges = listExceptionRanges(ruleBook)
+  const ranges = listExceptionRanges(ruleConfig)
     .filter(({ ruleSetId }) => ruleSetId === ruleSet.id)
     .map(formatDayRange);
   const exceptions =

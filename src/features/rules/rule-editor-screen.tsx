@@ -7,13 +7,13 @@ import { useForm } from 'react-hook-form';
 import { DAY_TYPES, type DayType, isFamilyDefault } from '@/core/rules/rule-set';
 import { deleteRuleSet, saveRuleSet } from '@/core/rules/rule-set-commands';
 import { type RuleSetInput, ruleSetSchema } from '@/core/rules/rule-set-schema';
-import type { RuleBook } from '@/core/rules/select-rule-set';
+import type { RuleConfig } from '@/core/rules/select-rule-set';
 import { EditorScreen } from '@/features/common/editor-screen';
 import { PageFallback } from '@/features/common/query-view';
 import { useAppStatus, useDateFormatter } from '@/state/app-status';
 import { useCore } from '@/state/core';
 import { useUsableProfiles } from '@/state/profiles';
-import { useRuleBook } from '@/state/rules';
+import { useRuleConfig } from '@/state/rules';
 import { useUuid } from '@/state/services';
 import { Banner } from '@/ui/components/banner';
 
@@ -30,18 +30,18 @@ const DRAFT_TITLES: Record<DayType, string> = {
 };
 
 interface RuleEditorProps {
-  ruleBook: RuleBook;
+  ruleConfig: RuleConfig;
   ruleSetId: string;
   /** Applies when no rule set has `ruleSetId`. */
   draftDayType: DayType;
 }
 
-function RuleEditor({ ruleBook, ruleSetId, draftDayType }: RuleEditorProps): ReactElement {
+function RuleEditor({ ruleConfig, ruleSetId, draftDayType }: RuleEditorProps): ReactElement {
   const { runCommand } = useCore();
   const { plan } = useAppStatus();
   const dateFormatter = useDateFormatter();
   const profiles = useUsableProfiles();
-  const { ruleSets } = ruleBook;
+  const { ruleSets } = ruleConfig;
   const [ruleSet] = useState(ruleSets.find(({ id }) => id === ruleSetId));
   const [defaultValues] = useState(
     () => ruleSet ?? { ...buildDraft(draftDayType, ruleSets, profiles), id: ruleSetId },
@@ -60,7 +60,7 @@ function RuleEditor({ ruleBook, ruleSetId, draftDayType }: RuleEditorProps): Rea
         ruleSet && !isFamilyDefault(ruleSet)
           ? {
               label: 'Delete rules',
-              consequence: describeDeletion(ruleSet, ruleBook, dateFormatter),
+              consequence: describeDeletion(ruleSet, ruleConfig, dateFormatter),
               onDelete: () => runCommand(deleteRuleSet, ruleSetId).then(() => 'Rules deleted'),
             }
           : undefined
@@ -87,15 +87,15 @@ function RuleEditor({ ruleBook, ruleSetId, draftDayType }: RuleEditorProps): Rea
 export function RuleEditorScreen(): ReactElement {
   const params = useLocalSearchParams<{ ruleSetId?: string; dayType?: string }>();
   const newRuleSetId = useUuid();
-  const ruleBookQuery = useRuleBook();
+  const ruleConfigQuery = useRuleConfig();
 
-  return ruleBookQuery.data ? (
+  return ruleConfigQuery.data ? (
     <RuleEditor
-      ruleBook={ruleBookQuery.data}
+      ruleConfig={ruleConfigQuery.data}
       ruleSetId={params.ruleSetId ?? newRuleSetId}
       draftDayType={DAY_TYPES.find((dayType) => dayType === params.dayType) ?? 'special'}
     />
   ) : (
-    <PageFallback title="Time rules" query={ruleBookQuery} />
+    <PageFallback title="Time rules" query={ruleConfigQuery} />
   );
 }

@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { joinCaption } from '@/core/format/phrases';
 import type { Profile } from '@/core/profiles/profile';
 import type { RuleSet } from '@/core/rules/rule-set';
-import { type RuleBook, selectRuleSet } from '@/core/rules/select-rule-set';
+import { type RuleConfig, selectRuleSet } from '@/core/rules/select-rule-set';
 import { describeOwner, RuleSetTile } from '@/features/common/calendar/rule-set-display';
 import { useAppStatus, useDateFormatter } from '@/state/app-status';
 import { useUsableProfiles } from '@/state/profiles';
@@ -28,12 +28,12 @@ function openEditor(ruleSet: RuleSet): void {
 interface RuleSetUsage {
   ruleSet: RuleSet;
   /** The profiles that `ruleSet` applies to today. */
-  members: Profile[];
+  profiles: Profile[];
 }
 
-function ActiveRuleSetCard({ ruleSet, members }: RuleSetUsage): ReactElement {
+function ActiveRuleSetCard({ ruleSet, profiles }: RuleSetUsage): ReactElement {
   const dateFormatter = useDateFormatter();
-  const isForEveryone = useUsableProfiles().length === members.length;
+  const isForEveryone = useUsableProfiles().length === profiles.length;
 
   return (
     <ListCard>
@@ -42,7 +42,7 @@ function ActiveRuleSetCard({ ruleSet, members }: RuleSetUsage): ReactElement {
         title={ruleSet.name}
         caption={joinCaption(
           describeDays(ruleSet, dateFormatter),
-          !isForEveryone && describeMembers(members.map(({ name }) => name)),
+          !isForEveryone && describeMembers(profiles.map(({ name }) => name)),
         )}
         trailing={<ActionLabel label="Edit" />}
         onPress={() => openEditor(ruleSet)}
@@ -54,13 +54,13 @@ function ActiveRuleSetCard({ ruleSet, members }: RuleSetUsage): ReactElement {
 
 interface InactiveRuleSetsProps {
   ruleSets: RuleSet[];
-  ruleBook: RuleBook;
+  ruleConfig: RuleConfig;
 }
 
-function InactiveRuleSets({ ruleSets, ruleBook }: InactiveRuleSetsProps): ReactElement {
+function InactiveRuleSets({ ruleSets, ruleConfig }: InactiveRuleSetsProps): ReactElement {
   const isReadOnly = useAppStatus().plan === 'free';
   const dateFormatter = useDateFormatter();
-  const profiles = useUsableProfiles();
+  const usableProfiles = useUsableProfiles();
   const [viewedRuleSet, setViewedRuleSet] = useState<RuleSet | null>(null);
 
   return (
@@ -73,7 +73,7 @@ function InactiveRuleSets({ ruleSets, ruleBook }: InactiveRuleSetsProps): ReactE
             title={ruleSet.name}
             caption={joinCaption(
               describeDays(ruleSet, dateFormatter),
-              describeOwner(ruleSet, profiles),
+              describeOwner(ruleSet, usableProfiles),
             )}
             trailing={
               isReadOnly ? (
@@ -89,7 +89,7 @@ function InactiveRuleSets({ ruleSets, ruleBook }: InactiveRuleSetsProps): ReactE
       {viewedRuleSet && (
         <ReadOnlyRulesSheet
           ruleSet={viewedRuleSet}
-          ruleBook={ruleBook}
+          ruleConfig={ruleConfig}
           onClose={() => setViewedRuleSet(null)}
         />
       )}
@@ -98,24 +98,24 @@ function InactiveRuleSets({ ruleSets, ruleBook }: InactiveRuleSetsProps): ReactE
 }
 
 /** The rule sets that apply today in full, above the others. */
-export function RuleSetList({ ruleBook }: { ruleBook: RuleBook }): ReactElement {
+export function RuleSetList({ ruleConfig }: { ruleConfig: RuleConfig }): ReactElement {
   const { plan, today } = useAppStatus();
-  const profiles = useUsableProfiles();
-  const usages = ruleBook.ruleSets.map((ruleSet) => ({
+  const usableProfiles = useUsableProfiles();
+  const usages = ruleConfig.ruleSets.map((ruleSet) => ({
     ruleSet,
-    members: profiles.filter(
-      ({ id }) => selectRuleSet(ruleBook, { profileId: id, day: today, plan }).id === ruleSet.id,
+    profiles: usableProfiles.filter(
+      ({ id }) => selectRuleSet(ruleConfig, { profileId: id, day: today, plan }).id === ruleSet.id,
     ),
   }));
-  const activeUsages = usages.filter(({ members }) => members.length > 0);
+  const activeUsages = usages.filter(({ profiles }) => profiles.length > 0);
   const inactiveRuleSets = usages
-    .filter(({ members }) => members.length === 0)
+    .filter(({ profiles }) => profiles.length === 0)
     .map(({ ruleSet }) => ruleSet);
 
   return (
     <>
       <Section title="In use today">
-        {plan === 'premium' && ruleBook.exceptionsByDay.get(today)?.noAllowance && (
+        {plan === 'premium' && ruleConfig.exceptionsByDay.get(today)?.noAllowance && (
           <Banner message="The calendar marks today as “No allowance”." />
         )}
         {activeUsages.map((usage) => (
@@ -123,7 +123,7 @@ export function RuleSetList({ ruleBook }: { ruleBook: RuleBook }): ReactElement 
         ))}
       </Section>
       {inactiveRuleSets.length > 0 && (
-        <InactiveRuleSets ruleSets={inactiveRuleSets} ruleBook={ruleBook} />
+        <InactiveRuleSets ruleSets={inactiveRuleSets} ruleConfig={ruleConfig} />
       )}
     </>
   );

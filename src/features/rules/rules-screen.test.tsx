@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { listRuleSets } from '@/core/rules/rule-book';
+import { listRuleSets } from '@/core/rules/rule-config';
 import { saveRuleSet } from '@/core/rules/rule-set-commands';
 import { buildRuleSet } from '@test/builders';
 import { enterText, press } from '@test/interactions';

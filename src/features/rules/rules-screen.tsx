@@ -4,13 +4,13 @@ import { type ReactElement, useState } from 'react';
 
 import { formatCount } from '@/core/format/quantities';
 import { listExceptionRanges } from '@/core/rules/exception-ranges';
-import type { RuleBook } from '@/core/rules/select-rule-set';
+import type { RuleConfig } from '@/core/rules/select-rule-set';
 import { AllowanceOffer } from '@/features/common/calendar/allowance-offer';
 import { openPaywall } from '@/features/common/open-paywall';
 import { PlanTabScreen } from '@/features/common/plan-tab-screen';
 import { QueryView } from '@/features/common/query-view';
 import { useAppStatus } from '@/state/app-status';
-import { useRuleBook } from '@/state/rules';
+import { useRuleConfig } from '@/state/rules';
 import { ListCard } from '@/ui/components/card';
 import { IconTile } from '@/ui/components/icon-tile';
 import { ButtonRow } from '@/ui/components/list-row';
@@ -24,9 +24,9 @@ import { AddRulesSheet } from './add-rules-sheet';
 import { RuleSetList } from './rule-set-list';
 import { WeekendDaysRow } from './weekend-days-row';
 
-function CalendarSection({ ruleBook }: { ruleBook: RuleBook }): ReactElement {
+function CalendarSection({ ruleConfig }: { ruleConfig: RuleConfig }): ReactElement {
   const isPremium = useAppStatus().plan === 'premium';
-  const exceptionCount = listExceptionRanges(ruleBook).length;
+  const exceptionCount = listExceptionRanges(ruleConfig).length;
 
   return (
     <Section title="Plan ahead">
@@ -60,7 +60,7 @@ function CalendarSection({ ruleBook }: { ruleBook: RuleBook }): ReactElement {
 }
 
 export function RulesScreen(): ReactElement {
-  const ruleBookQuery = useRuleBook();
+  const ruleConfigQuery = useRuleConfig();
   const [isAdding, setIsAdding] = useState(false);
 
   return (
@@ -70,14 +70,14 @@ export function RulesScreen(): ReactElement {
       addLabel="Add rules"
       onAdd={() => setIsAdding(true)}
     >
-      <QueryView query={ruleBookQuery}>
-        {(ruleBook) => (
+      <QueryView query={ruleConfigQuery}>
+        {(ruleConfig) => (
           <>
             <AllowanceOffer />
-            <RuleSetList ruleBook={ruleBook} />
-            <CalendarSection ruleBook={ruleBook} />
+            <RuleSetList ruleConfig={ruleConfig} />
+            <CalendarSection ruleConfig={ruleConfig} />
             {isAdding && (
-              <AddRulesSheet ruleSets={ruleBook.ruleSets} onClose={() => setIsAdding(false)} />
+              <AddRulesSheet ruleSets={ruleConfig.ruleSets} onClose={() => setIsAdding(false)} />
             )}
           </>
         )}

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { joinCaption } from '@/core/format/phrases';
 import type { NotificationPermission } from '@/core/services/notifications';
 import { useAppStatus, useFamily } from '@/state/app-status';
-import { useAlertStatus } from '@/state/timer';
+import { useAlertStatus } from '@/state/notifications';
 
 import { COLOR_SCHEME_LABELS, THEME_LABELS } from './appearance-labels';
 import { LinkRow, SettingsGroup } from './settings-group';

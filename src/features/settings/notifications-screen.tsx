@@ -6,14 +6,13 @@ import type { ReactElement } from 'react';
 
 import { updateSettings } from '@/core/family/family-commands';
 import type { Settings } from '@/core/family/family-schema';
-import { rescheduleTimerNotifications } from '@/core/timer/checkpoint-timers';
-import { TIMER_WARNING_MIN } from '@/core/timer/timer-notifications';
+import { rescheduleTimerNotifications, TIMER_WARNING_MIN } from '@/core/timer/timer-notifications';
 import { AlertBanner } from '@/features/common/alert-banner';
 import { useAction } from '@/features/common/use-action';
 import { useFamily } from '@/state/app-status';
 import { useCore } from '@/state/core';
+import { useAlertStatus } from '@/state/notifications';
 import { useParentMode } from '@/state/parent-mode';
-import { useAlertStatus } from '@/state/timer';
 import { Banner } from '@/ui/components/banner';
 import { SwitchRow } from '@/ui/forms/switch-row';
 import { PageScreen } from '@/ui/layout/page-screen';

@@ -73,7 +73,7 @@ export function Stepper({
   );
   const stepCount = (value || 0) / step;
 
-  function changeTo(nextValue: number): void {
+  function changeValue(nextValue: number): void {
     playHaptic('selection');
     setTypedText('');
     onChange(Math.min(range.max, Math.max(range.min, nextValue)));
@@ -86,7 +86,7 @@ export function Stepper({
         label={`Decrease ${label}`}
         variant={buttonVariant}
         disabled={value <= range.min}
-        onPress={() => changeTo((Math.ceil(stepCount) - 1) * step)}
+        onPress={() => changeValue((Math.ceil(stepCount) - 1) * step)}
       />
       <Row gap="xxs" justify="center" style={{ minWidth }}>
         <Input
@@ -125,7 +125,7 @@ export function Stepper({
         label={`Increase ${label}`}
         variant={buttonVariant}
         disabled={value >= range.max}
-        onPress={() => changeTo((Math.floor(stepCount) + 1) * step)}
+        onPress={() => changeValue((Math.floor(stepCount) + 1) * step)}
       />
     </Row>
   );

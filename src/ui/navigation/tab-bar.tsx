@@ -19,7 +19,7 @@ export interface Tab {
   routeName: string;
   label: string;
   icon: Icon;
-  waitingCount?: number;
+  pendingCount?: number;
 }
 
 function TabButton({
@@ -33,13 +33,13 @@ function TabButton({
 }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { label, icon: TabIcon, waitingCount = 0 } = tab;
+  const { label, icon: TabIcon, pendingCount = 0 } = tab;
   const foreground = isSelected ? 'onPrimary' : 'primary';
 
   return (
     <Touchable
       role="tab"
-      aria-label={waitingCount > 0 ? `${label}, ${waitingCount} waiting` : label}
+      aria-label={pendingCount > 0 ? `${label}, ${pendingCount} waiting` : label}
       aria-selected={isSelected}
       onPress={onPress}
       style={[styles.tab, isSelected && styles.selectedTab]}
@@ -48,7 +48,7 @@ function TabButton({
       <Text variant="tag" color={foreground} numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
-      <CountBadge count={waitingCount} position={{ top: 2, left: '56%' }} />
+      <CountBadge count={pendingCount} position={{ top: 2, left: '56%' }} />
     </Touchable>
   );
 }

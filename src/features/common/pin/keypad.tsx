@@ -40,7 +40,7 @@ export function Keypad({
   } as const;
   const columnGap = isShort ? 'sm' : 'xl';
 
-  function changeTo(nextValue: string): void {
+  function changeValue(nextValue: string): void {
     if (nextValue.length <= maxLength) {
       playHaptic('selection');
       onChange(nextValue);
@@ -52,7 +52,7 @@ export function Keypad({
       <Touchable
         key={digit}
         disabled={disabled}
-        onPress={() => changeTo(value + digit)}
+        onPress={() => changeValue(value + digit)}
         style={[keyStyle, { backgroundColor: colors.muted }]}
       >
         <Text variant={isShort ? 'headline' : 'title'} maxFontSizeMultiplier={1.2}>
@@ -75,7 +75,7 @@ export function Keypad({
         <Touchable
           aria-label="Delete last digit"
           disabled={disabled}
-          onPress={() => changeTo(value.slice(0, -1))}
+          onPress={() => changeValue(value.slice(0, -1))}
           style={keyStyle}
         >
           <BackspaceIcon size={28} color={colors.text} />

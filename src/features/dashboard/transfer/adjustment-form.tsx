@@ -12,7 +12,8 @@ import {
   TRANSFER_MIN_RANGE,
 } from '@/core/ledger/transfer-schema';
 import { adjustMinutes, undoTransfer } from '@/core/ledger/transfers';
-import { useAction, useUndoToast } from '@/features/common/use-action';
+import { useAction } from '@/features/common/use-action';
+import { useUndoToast } from '@/features/common/use-undo-toast';
 import { useCore } from '@/state/core';
 import { useUuid } from '@/state/services';
 import { Button } from '@/ui/components/button';
@@ -21,7 +22,7 @@ import { FormTextField } from '@/ui/forms/form-fields';
 import { Stepper } from '@/ui/forms/stepper';
 import { Column, Row } from '@/ui/layout/stacks';
 
-import { ChangeNotice, findChangeProblem } from './change-notice';
+import { ChangeNotice, findChangeError } from './change-notice';
 
 const DIRECTIONS = {
   add: { verb: 'Add', pastVerb: 'Added', preposition: 'to' },
@@ -110,7 +111,7 @@ export function AdjustmentForm({
       <ChangeNotice limits={limits} change={change} onChangeMinutes={setMinutes} />
       <Button
         label={minutes > 0 ? `${verb} ${description}` : verb}
-        disabled={findChangeProblem(limits, change) !== null}
+        disabled={findChangeError(limits, change) !== null}
         onPress={() => void handleSubmit((adjustment) => adjustAction.run(adjustment))()}
       />
     </>

@@ -11,16 +11,13 @@ import { findInputError } from '@/core/validation';
 import { describeRefusal } from '@/features/common/error-messages';
 import { Banner } from '@/ui/components/banner';
 
-interface ChangeProblem {
+interface ChangeError {
   message: string;
   /** The largest amount that is possible instead, or 0. */
   possibleMin: number;
 }
 
-export function findChangeProblem(
-  limits: TransferLimits,
-  change: BalanceChange,
-): ChangeProblem | null {
+export function findChangeError(limits: TransferLimits, change: BalanceChange): ChangeError | null {
   const inputError = findInputError(transferSchema.shape.minutes, change.minutes);
   if (inputError !== undefined) {
     return { message: inputError, possibleMin: 0 };
@@ -52,9 +49,9 @@ export function ChangeNotice({
   change,
   onChangeMinutes,
 }: ChangeNoticeProps): ReactElement | null {
-  const problem = findChangeProblem(limits, change);
-  if (problem) {
-    const { message, possibleMin } = problem;
+  const error = findChangeError(limits, change);
+  if (error) {
+    const { message, possibleMin } = error;
     const action = { label: `Use ${possibleMin}`, onPress: () => onChangeMinutes(possibleMin) };
     return <Banner tone="error" message={message} action={possibleMin > 0 ? action : undefined} />;
   }

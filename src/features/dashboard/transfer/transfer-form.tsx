@@ -6,7 +6,8 @@ import { type Bucket, TRANSFER_BUCKETS } from '@/core/ledger/ledger-entry';
 import type { TransferLimits } from '@/core/ledger/transfer-limits';
 import { TRANSFER_MIN_RANGE } from '@/core/ledger/transfer-schema';
 import { transferMinutes, undoTransfer } from '@/core/ledger/transfers';
-import { useAction, useUndoToast } from '@/features/common/use-action';
+import { useAction } from '@/features/common/use-action';
+import { useUndoToast } from '@/features/common/use-undo-toast';
 import { useCore } from '@/state/core';
 import { useUuid } from '@/state/services';
 import { Button } from '@/ui/components/button';
@@ -19,7 +20,7 @@ import { Touchable } from '@/ui/motion/touchable';
 import { useTheme } from '@/ui/theme/theme';
 import { sizes, spacing } from '@/ui/theme/tokens';
 
-import { ChangeNotice, findChangeProblem } from './change-notice';
+import { ChangeNotice, findChangeError } from './change-notice';
 
 const DEFAULT_TRANSFER_MIN = 15;
 const REVERSE_TYPES = { toToday: 'toBank', toReserve: 'reserveRefund' } as const;
@@ -73,7 +74,7 @@ export function TransferForm({ forwardType, limits, onDone }: TransferFormProps)
   const { source, target } = TRANSFER_BUCKETS[type];
   const [minutes, setMinutes] = useState(
     () =>
-      findChangeProblem(limits, { source, target, minutes: DEFAULT_TRANSFER_MIN })?.possibleMin ||
+      findChangeError(limits, { source, target, minutes: DEFAULT_TRANSFER_MIN })?.possibleMin ||
       DEFAULT_TRANSFER_MIN,
   );
   const change = { source, target, minutes };
@@ -112,7 +113,7 @@ export function TransferForm({ forwardType, limits, onDone }: TransferFormProps)
       <ChangeNotice limits={limits} change={change} onChangeMinutes={setMinutes} />
       <Button
         label={minutes > 0 ? `Move ${minutes} min` : 'Move'}
-        disabled={findChangeProblem(limits, change) !== null}
+        disabled={findChangeError(limits, change) !== null}
         onPress={transferAction.run}
       />
     </>

@@ -1,7 +1,7 @@
 import { undoReviews } from '@/core/reports/review-commands';
 import { createTestFamily, type TestFamily } from '@test/test-family';
 
-import { recordMemberVisit } from './member-news';
+import { recordMemberVisit } from './member-visit';
 
 let family: TestFamily;
 

@@ -7,14 +7,14 @@ import { requireFamily } from '@/core/family/family-queries';
 import type { Day } from '@/core/time/day';
 
 import type { RuleSet } from './rule-set';
-import { type RuleBook, selectRuleSet } from './select-rule-set';
+import { type RuleConfig, selectRuleSet } from './select-rule-set';
 
 export function listRuleSets({ db }: Context): Promise<RuleSet[]> {
   return db.select().from(ruleSets).orderBy(INSERTION_ORDER);
 }
 
 /** Loads what `selectRuleSet` needs for `startDay` and later. Exceptions are in date order. */
-export async function loadRuleBook(context: Context, startDay: Day): Promise<RuleBook> {
+export async function loadRuleConfig(context: Context, startDay: Day): Promise<RuleConfig> {
   const exceptions = await context.db
     .select()
     .from(calendarExceptions)
@@ -29,5 +29,5 @@ export async function loadRuleBook(context: Context, startDay: Day): Promise<Rul
 
 export async function getTodayRules(context: Context, profileId: string): Promise<RuleSet> {
   const { today, plan } = context;
-  return selectRuleSet(await loadRuleBook(context, today), { profileId, day: today, plan });
+  return selectRuleSet(await loadRuleConfig(context, today), { profileId, day: today, plan });
 }

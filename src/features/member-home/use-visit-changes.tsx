@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
-import { type MemberNews, recordMemberVisit } from '@/core/profiles/member-news';
+import { recordMemberVisit, type VisitChanges } from '@/core/profiles/member-visit';
 import { getMascotStage } from '@/features/common/streak-display';
 import { useAppStatus } from '@/state/app-status';
 import { useCore } from '@/state/core';
@@ -17,21 +17,21 @@ function EarnedMinutes({ earnedMin }: { earnedMin: number }): ReactElement {
   return <Minutes value={`+${useCountUp(earnedMin, 0)}`} variant="amount" color="primary" />;
 }
 
-/** Celebrates the minutes that were approved since the member's last visit, and returns the news. */
-export function useMemberNews(): MemberNews | null {
+/** Celebrates the minutes that were approved since the member's last visit. */
+export function useVisitChanges(): VisitChanges | null {
   const { services, runQuery } = useCore();
   const { today } = useAppStatus();
   const { profile, streak } = useMember();
   const { showCelebration } = useFeedback();
-  const [news, setNews] = useState<MemberNews | null>(null);
+  const [visitChanges, setVisitChanges] = useState<VisitChanges | null>(null);
 
-  const handleNews = useEffectEvent((loadedNews: MemberNews) => {
-    setNews(loadedNews);
-    if (loadedNews.earnedMin <= 0) {
+  const handleVisitChanges = useEffectEvent((loadedChanges: VisitChanges) => {
+    setVisitChanges(loadedChanges);
+    if (loadedChanges.earnedMin <= 0) {
       return;
     }
     const stage = getMascotStage(streak.current);
-    const hasGrown = stage > getMascotStage(loadedNews.previousStreakDayCount);
+    const hasGrown = stage > getMascotStage(loadedChanges.previousStreakDayCount);
     showCelebration({
       picture: (
         <Column align="center" gap="xs">
@@ -40,7 +40,7 @@ export function useMemberNews(): MemberNews | null {
           ) : (
             <Illustration name="minutesArrived" size={150} />
           )}
-          <EarnedMinutes earnedMin={loadedNews.earnedMin} />
+          <EarnedMinutes earnedMin={loadedChanges.earnedMin} />
         </Column>
       ),
       title: 'Minutes for you!',
@@ -51,9 +51,11 @@ export function useMemberNews(): MemberNews | null {
   useEffect(() => {
     runDetached(
       services,
-      runQuery(recordMemberVisit, profile.id).then((loadedNews) => handleNews(loadedNews)),
+      runQuery(recordMemberVisit, profile.id).then((loadedChanges) =>
+        handleVisitChanges(loadedChanges),
+      ),
     );
   }, [services, runQuery, profile.id, today]);
 
-  return news;
+  return visitChanges;
 }

@@ -11,7 +11,7 @@ interface Visit {
   streakDayCount: number;
 }
 
-export interface MemberNews {
+export interface VisitChanges {
   isFirstVisitToday: boolean;
   /** The minutes that parents have approved since the last visit. */
   earnedMin: number;
@@ -43,7 +43,10 @@ async function sumEarnedMin(
 }
 
 /** Returns what happened since the member last opened their screens, and marks it as seen. */
-export async function recordMemberVisit(context: Context, profileId: string): Promise<MemberNews> {
+export async function recordMemberVisit(
+  context: Context,
+  profileId: string,
+): Promise<VisitChanges> {
   const { db, services, today } = context;
   const storageKey = getStorageKey(profileId);
   const json = await services.keyValueStorage.getItem(storageKey);
