@@ -1,4 +1,7 @@
+import { sql } from 'drizzle-orm';
+
 import type { Db } from './database/database';
+import { memoizeQuery } from './database/memoize-query';
 import { balances, entitlements } from './database/schema';
 import { type Entitlement, getPlan, type Plan } from './plans/plan';
 import type { Services } from './services';
@@ -25,13 +28,23 @@ export interface CommandContext extends Context {
   afterCommit: (effect: () => Promise<void>) => void;
 }
 
+// The join is a full one because either table can be empty.
+const prepareContextQuery = memoizeQuery((db) =>
+  db
+    .select({ balanceDay: balances.day, entitlement: entitlements })
+    .from(balances)
+    .fullJoin(entitlements, sql`true`)
+    .limit(1)
+    .prepare(),
+);
+
 export async function loadContext(db: Db, services: Services): Promise<Context> {
-  const [balance] = await db.select({ day: balances.day }).from(balances).limit(1);
-  const [entitlement = null] = await db.select().from(entitlements);
+  const [row] = await prepareContextQuery(db).all();
+  const entitlement = row?.entitlement ?? null;
   const now = services.clock.getTime();
   const timeZone = services.clock.getTimeZone();
   const deviceDay = getLocalDay(now, timeZone);
-  const balanceDay = balance?.day ?? deviceDay;
+  const balanceDay = row?.balanceDay ?? deviceDay;
   const today = getLaterDay(deviceDay, balanceDay);
   const plan = getPlan(entitlement, now);
 

@@ -1,6 +1,7 @@
 import { getTableColumns } from 'drizzle-orm';
 
 import type { Context } from '@/core/context';
+import { memoizeQuery } from '@/core/database/memoize-query';
 import { familySpaces } from '@/core/database/schema';
 import { isThemeAvailable, type Plan } from '@/core/plans/plan';
 import { requireFound } from '@/core/refusal';
@@ -30,8 +31,12 @@ export interface AppStatus {
   locale: Locale;
 }
 
+const prepareFamilyQuery = memoizeQuery((db) =>
+  db.select(publicColumns).from(familySpaces).prepare(),
+);
+
 export async function findFamily({ db }: Context): Promise<Family | undefined> {
-  const [family] = await db.select(publicColumns).from(familySpaces);
+  const [family] = await prepareFamilyQuery(db).all();
   return family;
 }
 

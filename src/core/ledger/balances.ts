@@ -1,6 +1,7 @@
-import { and, eq, sum } from 'drizzle-orm';
+import { and, eq, sql, sum } from 'drizzle-orm';
 
 import type { Context } from '@/core/context';
+import { memoizeQuery } from '@/core/database/memoize-query';
 import { balances, rewardRequests } from '@/core/database/schema';
 import { requireFound } from '@/core/refusal';
 
@@ -8,8 +9,16 @@ import type { Bucket, BucketMinutes } from './ledger-entry';
 
 export type Balance = typeof balances.$inferSelect;
 
+const prepareBalanceQuery = memoizeQuery((db) =>
+  db
+    .select()
+    .from(balances)
+    .where(eq(balances.profileId, sql.placeholder('profileId')))
+    .prepare(),
+);
+
 export async function getBalance({ db }: Context, profileId: string): Promise<Balance> {
-  const [balance] = await db.select().from(balances).where(eq(balances.profileId, profileId));
+  const [balance] = await prepareBalanceQuery(db).all({ profileId });
   return requireFound(balance);
 }
 

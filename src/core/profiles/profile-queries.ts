@@ -1,4 +1,5 @@
 import type { Context } from '@/core/context';
+import { memoizeQuery } from '@/core/database/memoize-query';
 import { INSERTION_ORDER } from '@/core/database/rows';
 import { profiles } from '@/core/database/schema';
 import { markReadOnly } from '@/core/plans/plan';
@@ -6,9 +7,13 @@ import { RefusalError, requireFound } from '@/core/refusal';
 
 import { isUsableProfile, type Profile } from './profile';
 
+const prepareProfilesQuery = memoizeQuery((db) =>
+  db.select().from(profiles).orderBy(INSERTION_ORDER).prepare(),
+);
+
 /** Lists every profile, oldest first, including the archived and read-only ones. */
 export async function listProfiles({ db, plan }: Context): Promise<Profile[]> {
-  const rows = await db.select().from(profiles).orderBy(INSERTION_ORDER);
+  const rows = await prepareProfilesQuery(db).all();
   return markReadOnly(plan, 'profiles', rows, (profile) => !profile.archived);
 }
 

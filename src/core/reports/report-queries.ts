@@ -1,6 +1,7 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 
 import type { Context } from '@/core/context';
+import { memoizeQuery } from '@/core/database/memoize-query';
 import { INSERTION_ORDER } from '@/core/database/rows';
 import { reports, tasks } from '@/core/database/schema';
 import { RefusalError, requireFound } from '@/core/refusal';
@@ -8,8 +9,16 @@ import type { Day } from '@/core/time/day';
 
 import { type Report, type ReportStatus, selectCountedReports } from './report';
 
+const prepareReportQuery = memoizeQuery((db) =>
+  db
+    .select()
+    .from(reports)
+    .where(eq(reports.id, sql.placeholder('reportId')))
+    .prepare(),
+);
+
 export async function findReport({ db }: Context, reportId: string): Promise<Report | null> {
-  const [report = null] = await db.select().from(reports).where(eq(reports.id, reportId));
+  const [report = null] = await prepareReportQuery(db).all({ reportId });
   return report;
 }
 
