@@ -24,16 +24,14 @@ async function sumUsedMin({ db }: Context, profileId: string, day: Day): Promise
         eq(ledgerEntries.type, 'timerUse'),
       ),
     );
-  const timerEntries = await db
-    .select({ minutes: ledgerEntries.minutes })
+  const sessionEntries = await db
+    .select({ type: ledgerEntries.type, minutes: ledgerEntries.minutes })
     .from(ledgerEntries)
-    .where(
-      and(
-        inArray(ledgerEntries.refId, sessionIds),
-        inArray(ledgerEntries.type, ['timerUse', 'timerReturn']),
-      ),
-    );
-  return timerEntries.reduce((usedMin, { minutes }) => usedMin - minutes, 0);
+    .where(inArray(ledgerEntries.refId, sessionIds));
+  // With the types in the WHERE clause, SQLite would read every timer entry through their index.
+  return sessionEntries
+    .filter(({ type }) => type === 'timerUse' || type === 'timerReturn')
+    .reduce((usedMin, { minutes }) => usedMin - minutes, 0);
 }
 
 /** Tasks count on the day on which they were done, even when a parent approved them later. */

@@ -1,4 +1,4 @@
-import { and, eq, gt, max, sum } from 'drizzle-orm';
+import { and, eq, gt, max, sql } from 'drizzle-orm';
 
 import type { Context } from '@/core/context';
 import { ledgerEntries, streaks } from '@/core/database/schema';
@@ -35,10 +35,12 @@ async function sumEarnedMin(
   const isNew = lastVisit
     ? gt(ledgerEntries.sequence, lastVisit.lastSequence)
     : eq(ledgerEntries.day, today);
+  const isAward = and(eq(ledgerEntries.profileId, profileId), eq(ledgerEntries.type, 'earn'));
+  // With `isAward` in the WHERE clause, SQLite would read the profile's whole history by its index.
   const [row] = await db
-    .select({ earnedMin: sum(ledgerEntries.minutes).mapWith(Number) })
+    .select({ earnedMin: sql<number | null>`sum(minutes) FILTER (WHERE ${isAward})` })
     .from(ledgerEntries)
-    .where(and(isNew, eq(ledgerEntries.profileId, profileId), eq(ledgerEntries.type, 'earn')));
+    .where(isNew);
   return row?.earnedMin ?? 0;
 }
 
