@@ -21,6 +21,7 @@ export type Refusal =
   | { code: 'insufficientMinutes'; bucket: Bucket; availableMin: number }
   | { code: 'exceedsMaxAvailable'; fitMin: number }
   | { code: 'minutesAlreadySpent'; bucket: Bucket; availableMin: number }
+  | { code: 'minutesExpired' }
   // Reports, rewards, rules and the timer
   | { code: 'taskUnavailable' }
   | { code: 'dailyLimitReached'; dailyLimit: number }

@@ -125,6 +125,7 @@ export const SCENARIOS: { [Name in CommandName]: Scenario<CommandArgs<Name>> } =
   },
   giveReward: ({ requestId }) => [requestId],
   declineReward: ({ requestId }) => [requestId],
+  withdrawRewardRequest: ({ requestId }) => [requestId],
   undoRewardDecision: async ({ family, requestId }) => {
     await family.runCommand(declineReward, requestId);
     return [requestId];

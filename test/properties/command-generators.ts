@@ -206,6 +206,7 @@ export const COMMAND_GENERATORS: {
   requestReward: (input) => [input.pickProfileId(), input.pickRewardId()],
   giveReward: (input) => [input.pickRequestId('requested')],
   declineReward: (input) => [input.pickRequestId('requested')],
+  withdrawRewardRequest: (input) => [input.pickRequestId('requested')],
   undoRewardDecision: (input) => [input.pickRequestId('given', 'declined')],
 
   // Rules and days

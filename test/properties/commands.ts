@@ -24,6 +24,7 @@ import {
   giveReward,
   requestReward,
   undoRewardDecision,
+  withdrawRewardRequest,
 } from '@/core/rewards/reward-requests';
 import { resetToDeviceDay } from '@/core/rollover/date-correction';
 import { grantMissingAllowances } from '@/core/rollover/missing-allowances';
@@ -96,6 +97,7 @@ const COMMANDS = {
   undoRewardDecision,
   undoTransfer,
   updateSettings,
+  withdrawRewardRequest,
 };
 
 export type CommandName = keyof typeof COMMANDS;

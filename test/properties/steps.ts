@@ -25,12 +25,20 @@ const RELATED_STEP_NAMES: StepName[][] = [
   ['adjustMinutes', 'transferMinutes', 'adjustMinutes', 'undoTransfer'],
   ['saveReward', 'requestReward', 'declineReward', 'requestReward', 'undoRewardDecision'],
   ['adjustMinutes', 'requestReward', 'transferMinutes', 'giveReward'],
+  ['saveReward', 'transferMinutes', 'requestReward', 'withdrawRewardRequest'],
   ['saveRuleSet', 'grantMissingAllowances', 'startTimer', 'advanceMinutes', 'dismissEndedTimer'],
   ['startTimer', 'pauseTimer', 'advanceMinutes', 'resumeTimer', 'rewindMinutes', 'stopTimer'],
   ['saveRuleSet', 'startTimer', 'pauseTimer', 'advanceHours'],
   ['purchasePremium', 'saveProfile', 'archiveProfile', 'advanceHours', 'unarchiveProfile'],
   ['purchasePremium', 'saveRuleSet', 'saveRuleSet', 'saveCalendarExceptions', 'deleteRuleSet'],
-  ['advanceDays', 'submitReport', 'rewindDays', 'resetToDeviceDay'],
+  [
+    'advanceDays',
+    'submitReport',
+    'approveReports',
+    'requestReward',
+    'rewindDays',
+    'resetToDeviceDay',
+  ],
 ];
 
 function createStepArbitrary(name: StepName) {

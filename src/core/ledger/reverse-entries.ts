@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 
 import type { Context } from '@/core/context';
 import { ledgerEntries } from '@/core/database/schema';
@@ -7,22 +7,45 @@ import { getRefusal, RefusalError } from '@/core/refusal';
 import type { LedgerEntry, NewLedgerEntry } from './ledger-entry';
 import { writeLedger } from './write-ledger';
 
-/** Lists the entries of `refId` that are neither undone nor an undo themselves. */
-export async function listEffectiveEntries({ db }: Context, refId: string): Promise<LedgerEntry[]> {
-  const entries = await db.select().from(ledgerEntries).where(eq(ledgerEntries.refId, refId));
+/** Selects the `entries` that are neither undone nor an undo themselves. */
+export function selectEffectiveEntries(entries: LedgerEntry[]): LedgerEntry[] {
   const reversedIds = new Set(entries.map((entry) => entry.reversedEntryId));
   return entries.filter((entry) => entry.reversedEntryId === null && !reversedIds.has(entry.id));
 }
 
+export async function listEffectiveEntries({ db }: Context, refId: string): Promise<LedgerEntry[]> {
+  return selectEffectiveEntries(
+    await db.select().from(ledgerEntries).where(eq(ledgerEntries.refId, refId)),
+  );
+}
+
 // A reversal keeps the original's day, so that this day's totals net out.
-function buildReversal(entry: LedgerEntry): NewLedgerEntry {
+export function buildReversal(entry: LedgerEntry): NewLedgerEntry {
   const { profileId, type, bucket, counterBucket, refId, title, icon, reason, day } = entry;
   const copiedFields = { profileId, type, bucket, counterBucket, refId, title, icon, reason, day };
   return { ...copiedFields, minutes: -entry.minutes, reversedEntryId: entry.id };
 }
 
+async function hasExpiryAfter({ db }: Context, entry: LedgerEntry): Promise<boolean> {
+  const expiryCount = await db.$count(
+    ledgerEntries,
+    and(
+      gt(ledgerEntries.sequence, entry.sequence),
+      eq(ledgerEntries.profileId, entry.profileId),
+      eq(ledgerEntries.type, 'expire'),
+    ),
+  );
+  return expiryCount > 0;
+}
+
 /** Undoes `entries`, newest first, by appending them again with the opposite sign. */
 export async function reverseEntries(context: Context, entries: LedgerEntry[]): Promise<void> {
+  // Reversing a credit to today after an `expire` entry would debit the same minutes twice.
+  for (const entry of entries.filter(({ bucket, minutes }) => bucket === 'today' && minutes > 0)) {
+    if (await hasExpiryAfter(context, entry)) {
+      throw new RefusalError({ code: 'minutesExpired' });
+    }
+  }
   try {
     await writeLedger(context, entries.map(buildReversal).reverse());
   } catch (error) {

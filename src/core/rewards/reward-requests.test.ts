@@ -3,7 +3,12 @@ import { createTestFamily, type TestFamily } from '@test/test-family';
 
 import { deleteReward } from './reward-commands';
 import { listOpenRewardRequests } from './reward-queries';
-import { declineReward, giveReward, undoRewardDecision } from './reward-requests';
+import {
+  declineReward,
+  giveReward,
+  undoRewardDecision,
+  withdrawRewardRequest,
+} from './reward-requests';
 
 let family: TestFamily;
 let rewardId: string;
@@ -146,5 +151,25 @@ describe('an open request', () => {
 
     expect(refusal).toEqual({ code: 'minutesAlreadySpent', bucket: 'bank', availableMin: 30 });
     expect(await family.runQuery(listOpenRewardRequests)).toMatchObject([{ id: laterId }]);
+  });
+});
+
+describe('withdrawRewardRequest', () => {
+  it.each([0, 30, 45])('keeps %i unallocated minutes reserved', async (reservedMin) => {
+    await family.addMinutes({ reservedMin });
+    const requestId = await family.addRewardRequest(rewardId);
+
+    await family.runCommand(withdrawRewardRequest, requestId);
+
+    expect(await family.getBalance()).toMatchObject({ bankMin: 50, reservedMin });
+  });
+
+  it('cannot be undone as a decision', async () => {
+    const requestId = await family.addRewardRequest(rewardId);
+    await family.runCommand(withdrawRewardRequest, requestId);
+
+    const refusal = await catchRefusal(family.runCommand(undoRewardDecision, requestId));
+
+    expect(refusal).toEqual({ code: 'alreadyHandled' });
   });
 });

@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 
-import type { CommandContext } from '@/core/context';
+import type { CommandContext, Context } from '@/core/context';
 import { profiles, rewardRequests } from '@/core/database/schema';
-import { buildTransfer, type LedgerEntry } from '@/core/ledger/ledger-entry';
+import { buildTransfer, type LedgerEntry, sumByBucket } from '@/core/ledger/ledger-entry';
 import { listEffectiveEntries, reverseEntries } from '@/core/ledger/reverse-entries';
 import { writeLedger } from '@/core/ledger/write-ledger';
 import { requireUsableProfile } from '@/core/profiles/profile-queries';
@@ -71,31 +71,35 @@ export async function requestReward(
   }
 }
 
-/** Moves a request between `requested` and a decision, and refuses any other change of status. */
-async function changeRequestStatus(
+/** Refuses when the request has left `statuses`, as after a double tap or on a stale screen. */
+async function requireRequest(
   context: CommandContext,
   requestId: string,
-  status: RewardRequestStatus,
+  statuses: RewardRequestStatus[],
 ): Promise<RewardRequest> {
-  const { db, now } = context;
+  const { db } = context;
   const [request] = await db.select().from(rewardRequests).where(eq(rewardRequests.id, requestId));
-  const isDecision = status !== 'requested';
-  if (!request || (request.status === 'requested') !== isDecision) {
+  if (!request || !statuses.includes(request.status)) {
     throw new RefusalError({ code: 'alreadyHandled' });
   }
   await requireUsableProfile(context, request.profileId);
-  if (!isDecision) {
-    await requireNoOpenRequest(context, request);
-  }
-  await db
-    .update(rewardRequests)
-    .set({ status, decidedAt: isDecision ? now : null })
-    .where(eq(rewardRequests.id, requestId));
   return request;
 }
 
+async function setRequestStatus(
+  { db, now }: Context,
+  requestId: string,
+  status: RewardRequestStatus,
+): Promise<void> {
+  await db
+    .update(rewardRequests)
+    .set({ status, decidedAt: status === 'requested' ? null : now })
+    .where(eq(rewardRequests.id, requestId));
+}
+
 export async function giveReward(context: CommandContext, requestId: string): Promise<void> {
-  const request = await changeRequestStatus(context, requestId, 'given');
+  const request = await requireRequest(context, requestId, ['requested']);
+  await setRequestStatus(context, requestId, 'given');
   await writeLedger(context, [
     {
       ...getRequestEntryFields(request),
@@ -108,7 +112,8 @@ export async function giveReward(context: CommandContext, requestId: string): Pr
 
 /** Returns the request's full cost to the bank. */
 export async function declineReward(context: CommandContext, requestId: string): Promise<void> {
-  const request = await changeRequestStatus(context, requestId, 'declined');
+  const request = await requireRequest(context, requestId, ['requested']);
+  await setRequestStatus(context, requestId, 'declined');
   await writeLedger(
     context,
     buildTransfer({
@@ -123,10 +128,37 @@ export async function undoRewardDecision(
   context: CommandContext,
   requestId: string,
 ): Promise<void> {
-  await changeRequestStatus(context, requestId, 'requested');
+  const request = await requireRequest(context, requestId, ['given', 'declined']);
+  await requireNoOpenRequest(context, request);
+  await setRequestStatus(context, requestId, 'requested');
   const entries = await listEffectiveEntries(context, requestId);
   await reverseEntries(
     context,
     entries.filter((entry) => entry.type !== 'toReserve'),
   );
+}
+
+/**
+ * Closes an open `request` and refunds the minutes that it took from the bank. Its unallocated part
+ * stays reserved, because only a parent can move it. Returns the refunded minutes.
+ */
+export async function refundRequest(context: Context, request: RewardRequest): Promise<number> {
+  const { reservedMin } = sumByBucket(await listEffectiveEntries(context, request.id));
+  await setRequestStatus(context, request.id, 'withdrawn');
+  await writeLedger(
+    context,
+    buildTransfer({
+      ...getRequestEntryFields(request),
+      type: 'reserveRefund',
+      minutes: reservedMin,
+    }),
+  );
+  return reservedMin;
+}
+
+export async function withdrawRewardRequest(
+  context: CommandContext,
+  requestId: string,
+): Promise<number> {
+  return refundRequest(context, await requireRequest(context, requestId, ['requested']));
 }

@@ -4,7 +4,7 @@ import type { rewardRequests, rewards } from '@/core/database/schema';
 export const REWARD_KINDS = ['nonScreen', 'screen'] as const;
 export type RewardKind = (typeof REWARD_KINDS)[number];
 
-export const REWARD_REQUEST_STATUSES = ['requested', 'given', 'declined'] as const;
+export const REWARD_REQUEST_STATUSES = ['requested', 'given', 'declined', 'withdrawn'] as const;
 export type RewardRequestStatus = (typeof REWARD_REQUEST_STATUSES)[number];
 
 export type Reward = typeof rewards.$inferSelect & { isReadOnly: boolean };

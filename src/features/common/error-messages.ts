@@ -59,6 +59,8 @@ export function describeRefusal(refusal: Refusal): string {
         : `Only ${refusal.fitMin} min ${refusal.fitMin === 1 ? 'fits' : 'fit'} today.`;
     case 'minutesAlreadySpent':
       return `Can’t undo: those minutes have been used or moved. ${describeAvailable(refusal.availableMin, refusal.bucket)}`;
+    case 'minutesExpired':
+      return 'Can’t undo: those minutes were moved to a day that has ended, and its unused time has expired.';
     case 'taskUnavailable':
       return 'This task isn’t on today’s list any more.';
     case 'dailyLimitReached':

@@ -2,7 +2,7 @@ import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMe
 import { type ReactElement, useState } from 'react';
 
 import type { RewardRequest } from '@/core/rewards/reward';
-import { declineReward } from '@/core/rewards/reward-requests';
+import { withdrawRewardRequest } from '@/core/rewards/reward-requests';
 import { useAction } from '@/features/common/use-action';
 import { useCore } from '@/state/core';
 import { ButtonRow } from '@/ui/components/list-row';
@@ -16,8 +16,8 @@ export function OpenRequestRow({ request }: { request: RewardRequest }): ReactEl
   const { showSuccess } = useFeedback();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const withdrawAction = useAction(async () => {
-    await runCommand(declineReward, request.id);
-    showSuccess(`${request.costMin} min back in your bank`);
+    const refundMin = await runCommand(withdrawRewardRequest, request.id);
+    showSuccess(refundMin > 0 ? `${refundMin} min back in your bank` : 'Taken back');
   });
 
   return (
@@ -34,7 +34,7 @@ export function OpenRequestRow({ request }: { request: RewardRequest }): ReactEl
           leading={<PictureTile name={request.icon} />}
           title={request.name}
           caption="Waiting for a parent"
-          message={`Changed your mind? The ${request.costMin} min go back to your bank.`}
+          message={`Changed your mind? You get the ${request.costMin} min back to spend.`}
           confirmLabel="Take it back"
           cancelLabel="Keep waiting"
           onConfirm={withdrawAction.run}
