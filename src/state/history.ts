@@ -15,6 +15,7 @@ import {
   type HistoryCursor,
   type HistoryPage,
   type HistoryRow,
+  listRecentRows,
 } from '@/core/history/history-queries';
 import { findCreditedReport } from '@/core/history/history-review';
 import { getInsights, type Insights } from '@/core/history/insights';
@@ -54,8 +55,8 @@ export function useInsights(filter: HistoryFilter): UseQueryResult<Insights> {
 export function useRecentActivity(
   filter: HistoryFilter,
   rowCount: number,
-): UseQueryResult<HistoryPage> {
-  return useCoreQuery('recentActivity', getHistoryPage, filter, rowCount);
+): UseQueryResult<HistoryRow[]> {
+  return useCoreQuery('recentActivity', listRecentRows, filter, rowCount);
 }
 
 export function useFirstHistoryDay(): UseQueryResult<Day | null> {

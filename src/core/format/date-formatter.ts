@@ -1,5 +1,5 @@
 import type { Locale } from '@/core/services/device-info';
-import { addDays, type Day, type DayRange, type Weekday } from '@/core/time/day';
+import { addDays, type Day, type DayRange, getYear, type Weekday } from '@/core/time/day';
 import { MS_PER_HOUR } from '@/core/time/duration';
 
 const DAY_FORMATS = {
@@ -57,7 +57,7 @@ export function createDateFormatter(locale: Locale, timeZone: string, today: Day
   }
 
   function formatDay(day: Day, format: DayFormat): string {
-    const isCurrentYear = day.startsWith(today.slice(0, 'YYYY'.length));
+    const isCurrentYear = getYear(day) === getYear(today);
     return formatInstant(
       Date.parse(day),
       isCurrentYear ? DAY_FORMATS[format] : { ...DAY_FORMATS[format], year: 'numeric' },

@@ -4,7 +4,7 @@ import type { Context } from '@/core/context';
 import { ledgerEntries } from '@/core/database/schema';
 import { LEDGER_ENTRY_TYPES } from '@/core/ledger/ledger-entry';
 import { getHistoryStartDay } from '@/core/plans/plan';
-import { type Day, type DayRange, getLaterDay } from '@/core/time/day';
+import { type Day, type DayRange, getEarlierDay, getLaterDay } from '@/core/time/day';
 import { daySchema, parseInput } from '@/core/validation';
 
 import { GROUPS_BY_TYPE, type HistoryFilter } from './history-filter';
@@ -31,7 +31,7 @@ export async function getVisibleRange(context: Context, range?: DayRange): Promi
       parseInput(daySchema, startDay),
       getHistoryStartDay(plan, today) ?? startDay,
     ),
-    endDay: endDay < today ? endDay : today,
+    endDay: getEarlierDay(endDay, today),
   };
 }
 

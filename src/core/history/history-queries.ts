@@ -1,9 +1,10 @@
-import { and, count, desc, getTableColumns, lt, or } from 'drizzle-orm';
+import { and, count, desc, getTableColumns, lt, or, sql } from 'drizzle-orm';
 
 import type { Context } from '@/core/context';
 import { ledgerEntries } from '@/core/database/schema';
 import type { LedgerEntry } from '@/core/ledger/ledger-entry';
 
+import { getActualDay } from './actual-day';
 import { buildHistoryCondition, getVisibleRange } from './history-conditions';
 import type { HistoryFilter } from './history-filter';
 
@@ -53,4 +54,21 @@ export async function countHistoryRows(context: Context, filter: HistoryFilter):
     .from(ledgerEntries)
     .where(buildHistoryCondition(filter, await getVisibleRange(context, filter.range)));
   return result?.rowCount ?? 0;
+}
+
+/** Lists the last `rowCount` rows in reverse order of writing, with their actual day as `day`. */
+export async function listRecentRows(
+  context: Context,
+  filter: HistoryFilter,
+  rowCount: number,
+): Promise<HistoryRow[]> {
+  const condition = buildHistoryCondition(filter, await getVisibleRange(context, filter.range));
+  // Without `iif`, SQLite would read the whole range through an index on `day` and then sort it.
+  const rows = await context.db
+    .select(rowColumns)
+    .from(ledgerEntries)
+    .where(sql`iif(${condition}, 1, 0) = 1`)
+    .orderBy(desc(ledgerEntries.sequence))
+    .limit(rowCount);
+  return rows.map((row) => ({ ...row, day: getActualDay(row, context.timeZone) }));
 }

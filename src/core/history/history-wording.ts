@@ -2,8 +2,8 @@ import { BUCKET_LABELS } from '@/core/format/bucket-labels';
 import type { DateFormatter } from '@/core/format/date-formatter';
 import { formatSigned } from '@/core/format/quantities';
 import type { Bucket } from '@/core/ledger/ledger-entry';
-import { getLocalDay } from '@/core/time/day';
 
+import { getActualDay } from './actual-day';
 import { GROUPS_BY_TYPE, type TypeGroup } from './history-filter';
 import type { HistoryRow } from './history-queries';
 
@@ -114,8 +114,7 @@ export function formatRowTime(
   if (GROUPS_BY_TYPE[row.type] === 'allowance') {
     return null;
   }
-  // An undo is listed on the original's day, which may not be the day on which it was made.
-  const actualDay = isUndo(row) ? getLocalDay(row.at, timeZone) : row.day;
+  const actualDay = getActualDay(row, timeZone);
   const time = formatTime(row.at);
   return actualDay === row.day ? time : `${formatDay(actualDay, 'short')}, ${time}`;
 }

@@ -66,7 +66,7 @@ describe('getInsights', () => {
 
     expect(await family.runQuery(getInsights, buildFilter(family))).toMatchObject({
       earnedMin: sumGroupMinutes(rows, 'tasks'),
-      usedMin: Math.abs(sumGroupMinutes(rows, 'timer')),
+      usedMin: 0 - sumGroupMinutes(rows, 'timer'),
     });
   });
 
@@ -98,5 +98,29 @@ describe('getInsights', () => {
     await family.advanceTime({ days: 14 });
 
     expect(await family.runQuery(getInsights, {})).toMatchObject({ earnedMin: 20, usedMin: 0 });
+  });
+
+  it('counts a timer that is stopped after midnight on the day of its start', async () => {
+    const family = await createTestFamily();
+    family.services.clock.setTime('2027-01-04T23:50:00Z');
+    await family.addMinutes({ todayMin: 60 });
+    await family.runCommand(startTimer, family.profileId, 60);
+    await family.advanceTime({ minutes: 20 });
+
+    await family.runCommand(stopTimer, family.profileId);
+
+    const { intervals } = await family.runQuery(getInsights, {});
+    expect(intervals).toMatchObject([{ usedMin: 20 }, { usedMin: 0 }]);
+  });
+
+  it('counts a later approval on the day of its report', async () => {
+    const family = await createTestFamily();
+    const reportId = await family.addReport(await family.addTask({ valueMin: 20 }));
+    await family.advanceTime({ days: 1 });
+
+    await family.runCommand(approveReports, [reportId]);
+
+    const { intervals } = await family.runQuery(getInsights, {});
+    expect(intervals).toMatchObject([{ earnedMin: 20 }, { earnedMin: 0 }]);
   });
 });

@@ -3,7 +3,7 @@ import { and, desc, eq, gt, max, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '@/core/context';
 import { ledgerEntries } from '@/core/database/schema';
 import type { IconName } from '@/core/pictures';
-import type { Day, DayRange } from '@/core/time/day';
+import { type Day, type DayRange, isDayInRange } from '@/core/time/day';
 
 import { buildHistoryCondition, getVisibleRange } from './history-conditions';
 import type { HistoryFilter } from './history-filter';
@@ -13,7 +13,7 @@ const TOP_TASK_COUNT = 5;
 
 interface Totals {
   earnedMin: number;
-  /** Timer minutes less returns. Negative when a timer from the day before returned more. */
+  /** Timer minutes less returns. */
   usedMin: number;
 }
 
@@ -74,10 +74,9 @@ export async function getInsights(context: Context, filter: HistoryFilter): Prom
   return {
     ...sumTotals(dayTotals),
     unit,
-    intervals: splitRange(range, unit, firstWeekday).map(({ startDay, endDay }) => ({
-      startDay,
-      endDay,
-      ...sumTotals(dayTotals.filter(({ day }) => startDay <= day && day <= endDay)),
+    intervals: splitRange(range, unit, firstWeekday).map((interval) => ({
+      ...interval,
+      ...sumTotals(dayTotals.filter(({ day }) => isDayInRange(day, interval))),
     })),
     topTasks: await listTopTasks(context, condition),
   };

@@ -3,8 +3,10 @@ import {
   countDaysBetween,
   type Day,
   type DayRange,
+  getEarlierDay,
   getMonthRange,
   getWeekday,
+  getYear,
   listWeekdays,
   type Weekday,
 } from '@/core/time/day';
@@ -21,10 +23,6 @@ const UNIT_LIMITS = [
 export function selectIntervalUnit({ startDay, endDay }: DayRange): IntervalUnit {
   const dayCount = countDaysBetween(startDay, endDay) + 1;
   return UNIT_LIMITS.find(({ maxDayCount }) => dayCount <= maxDayCount)?.unit ?? 'year';
-}
-
-export function getYear(day: Day): string {
-  return day.slice(0, 'YYYY'.length);
 }
 
 function getIntervalEndDay(day: Day, unit: IntervalUnit, firstWeekday: Weekday): Day {
@@ -46,7 +44,7 @@ export function splitRange(range: DayRange, unit: IntervalUnit, firstWeekday: We
   let { startDay } = range;
   while (startDay <= range.endDay) {
     const endDay = getIntervalEndDay(startDay, unit, firstWeekday);
-    intervals.push({ startDay, endDay: endDay < range.endDay ? endDay : range.endDay });
+    intervals.push({ startDay, endDay: getEarlierDay(endDay, range.endDay) });
     startDay = addDays(endDay, 1);
   }
   return intervals;

@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '@/core/context';
 import { ledgerEntries } from '@/core/database/schema';
@@ -12,24 +12,12 @@ export interface DaySummary {
   usedMin: number;
 }
 
-/** A timer counts on the day of its start, also when a stop after midnight returns part of it. */
 async function sumUsedMin({ db }: Context, profileId: string, day: Day): Promise<number> {
-  const sessionIds = db
-    .select({ refId: ledgerEntries.refId })
-    .from(ledgerEntries)
-    .where(
-      and(
-        eq(ledgerEntries.day, day),
-        eq(ledgerEntries.profileId, profileId),
-        eq(ledgerEntries.type, 'timerUse'),
-      ),
-    );
-  const sessionEntries = await db
+  const entries = await db
     .select({ type: ledgerEntries.type, minutes: ledgerEntries.minutes })
     .from(ledgerEntries)
-    .where(inArray(ledgerEntries.refId, sessionIds));
-  // With the types in the WHERE clause, SQLite would read every timer entry through their index.
-  return sessionEntries
+    .where(and(eq(ledgerEntries.profileId, profileId), eq(ledgerEntries.day, day)));
+  return entries
     .filter(({ type }) => type === 'timerUse' || type === 'timerReturn')
     .reduce((usedMin, { minutes }) => usedMin - minutes, 0);
 }

@@ -72,6 +72,7 @@ async function awardReport(
       minutes: awardedMin,
       title: report.title,
       icon: report.icon,
+      day: report.day,
     },
     ...buildTransfer({ ...origin, type: 'toToday', minutes: toTodayMin }),
   ]);

@@ -1,6 +1,14 @@
 import type { Plan } from '@/core/plans/plan';
 import { requireFound } from '@/core/refusal';
-import { addDays, countDaysBetween, type Day, getWeekday, type Weekday } from '@/core/time/day';
+import {
+  addDays,
+  countDaysBetween,
+  type Day,
+  getWeekday,
+  getYear,
+  isDayInRange,
+  type Weekday,
+} from '@/core/time/day';
 
 import {
   type CalendarException,
@@ -29,13 +37,13 @@ function getMonthAndDate(day: Day): string {
 function coversMonthAndDate(range: SpecialRange, monthAndDate: string): boolean {
   const isAfterStart = monthAndDate >= getMonthAndDate(range.startDay);
   const isBeforeEnd = monthAndDate <= getMonthAndDate(range.endDay);
-  const spansNewYear = !range.endDay.startsWith(range.startDay.slice(0, 'YYYY'.length));
+  const spansNewYear = getYear(range.endDay) !== getYear(range.startDay);
   return spansNewYear ? isAfterStart || isBeforeEnd : isAfterStart && isBeforeEnd;
 }
 
 function coversDay(range: SpecialRange, day: Day): boolean {
   if (!range.isYearly || day <= range.endDay) {
-    return range.startDay <= day && day <= range.endDay;
+    return isDayInRange(day, range);
   }
   // In a common year, a yearly 29 February falls on 28 February.
   const replacesLeapDay = day.endsWith('02-28') && addDays(day, 1).endsWith('03-01');

@@ -15,6 +15,7 @@ export interface DayRange {
 /** Sunday is 0. */
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
+export const MONDAY: Weekday = 1;
 
 // The arithmetic is in UTC because a local day can have 23 or 25 hours.
 function toDay(date: dayjs.Dayjs): Day {
@@ -47,6 +48,18 @@ export function listDays({ startDay, endDay }: DayRange): Day[] {
 
 export function getLaterDay(firstDay: Day, secondDay: Day): Day {
   return firstDay > secondDay ? firstDay : secondDay;
+}
+
+export function getEarlierDay(firstDay: Day, secondDay: Day): Day {
+  return firstDay < secondDay ? firstDay : secondDay;
+}
+
+export function isDayInRange(day: Day, { startDay, endDay }: DayRange): boolean {
+  return startDay <= day && day <= endDay;
+}
+
+export function getYear(day: Day): string {
+  return day.slice(0, 'YYYY'.length);
 }
 
 export function getWeekday(day: Day): Weekday {

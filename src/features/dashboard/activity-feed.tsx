@@ -36,7 +36,7 @@ export function ActivityFeed(): ReactElement {
       trailing={<LinkButton label="See all" onPress={() => router.navigate('/parent/history')} />}
     >
       <QueryView query={activityQuery}>
-        {({ rows }) =>
+        {(rows) =>
           rows.length === 0 ? (
             <EmptyFeed />
           ) : (

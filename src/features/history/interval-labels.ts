@@ -1,7 +1,7 @@
 import type { DateFormatter } from '@/core/format/date-formatter';
 import type { Insights } from '@/core/history/insights';
-import { getYear, type IntervalUnit } from '@/core/history/intervals';
-import { type DayRange, getWeekday } from '@/core/time/day';
+import type { IntervalUnit } from '@/core/history/intervals';
+import { type DayRange, getWeekday, getYear } from '@/core/time/day';
 
 const MAX_SHORT_LABEL_COUNT = 7;
 const MAX_NARROW_LABEL_COUNT = 12;

@@ -3,12 +3,10 @@ import { View } from 'react-native';
 
 import { formatList } from '@/core/format/phrases';
 import { formatCount } from '@/core/format/quantities';
-import { getPeriodRange } from '@/core/history/history-period';
 import type { DaySummary } from '@/core/profiles/day-summary';
 import type { Streak } from '@/core/streaks/calculate-streak';
 import { QueryView } from '@/features/common/query-view';
 import { describeStreak, getMascotStage } from '@/features/common/streak-display';
-import { useAppStatus } from '@/state/app-status';
 import { useRecentActivity } from '@/state/history';
 import { useMember, useYesterdaySummary } from '@/state/profiles';
 import { Card } from '@/ui/components/card';
@@ -66,11 +64,9 @@ function MemberStreakCard({ streak }: { streak: Streak }): ReactElement {
 }
 
 function RecentRows({ profileId }: { profileId: string }): ReactElement {
-  const range = getPeriodRange('7days', useAppStatus().today);
-
   return (
-    <QueryView query={useRecentActivity({ profileId, range }, RECENT_ROW_COUNT)}>
-      {({ rows }) =>
+    <QueryView query={useRecentActivity({ profileId }, RECENT_ROW_COUNT)}>
+      {(rows) =>
         rows.length === 0 ? (
           <EmptyState
             isCompact

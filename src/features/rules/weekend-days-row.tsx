@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { updateSettings } from '@/core/family/family-commands';
 import { settingsSchema } from '@/core/family/family-schema';
 import { formatList } from '@/core/format/phrases';
-import { listWeekdays } from '@/core/time/day';
+import { listWeekdays, MONDAY } from '@/core/time/day';
 import { findInputError } from '@/core/validation';
 import { useAction } from '@/features/common/use-action';
 import { WeekdayField } from '@/features/common/weekday-field';
@@ -15,8 +15,6 @@ import { IconTile } from '@/ui/components/icon-tile';
 import { ButtonRow } from '@/ui/components/list-row';
 import { useFeedback } from '@/ui/overlays/feedback';
 import { Sheet } from '@/ui/overlays/sheet';
-
-const MONDAY = 1;
 
 function WeekendDaysSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { runCommand } = useCore();

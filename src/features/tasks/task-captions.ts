@@ -1,9 +1,7 @@
 import type { DateFormatter } from '@/core/format/date-formatter';
 import { joinCaption } from '@/core/format/phrases';
 import type { Task } from '@/core/tasks/task';
-import { listWeekdays, type Weekday, WEEKDAYS } from '@/core/time/day';
-
-const MONDAY = 1;
+import { listWeekdays, MONDAY, type Weekday, WEEKDAYS } from '@/core/time/day';
 
 /** Gives "Every day", "Mon to Fri" or "Tue, Thu". */
 export function describeWeekdays(weekdays: Weekday[], { formatWeekday }: DateFormatter): string {

@@ -2,7 +2,7 @@ import type { Icon } from 'phosphor-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Day, DayRange } from '@/core/time/day';
+import { type Day, type DayRange, isDayInRange } from '@/core/time/day';
 import { useAppStatus, useDateFormatter } from '@/state/app-status';
 import { Text } from '@/ui/components/text';
 import { Row } from '@/ui/layout/stacks';
@@ -27,7 +27,7 @@ export interface DayNote {
 type RangePosition = 'outside' | 'inside' | 'boundary';
 
 function getRangePosition(day: Day, range: DayRange | undefined): RangePosition {
-  if (!range || day < range.startDay || day > range.endDay) {
+  if (!range || !isDayInRange(day, range)) {
     return 'outside';
   }
   return day === range.startDay || day === range.endDay ? 'boundary' : 'inside';
