@@ -1,4 +1,4 @@
-import { and, between, eq, inArray, min, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, inArray, min, not, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '@/core/context';
 import { ledgerEntries } from '@/core/database/schema';
@@ -11,6 +11,13 @@ import { GROUPS_BY_TYPE, type HistoryFilter } from './history-filter';
 
 // A transfer or carry-over is listed by its receiving entry, and its undo by that entry's reversal.
 const IS_LISTED = sql`(counterBucket IS NULL OR (minutes > 0) = (reversedEntryId IS NULL))`;
+
+// After a date correction a day rolls over a second time, and only its last rollover is listed.
+const IS_SUPERSEDED = sql`(type IN ('allowance', 'carryOver', 'expire') AND EXISTS (
+  SELECT 1 FROM ${ledgerEntries} AS later
+  WHERE later.type = ${ledgerEntries.type} AND later.day = ${ledgerEntries.day}
+    AND later.profileId = ${ledgerEntries.profileId} AND later.sequence > ${ledgerEntries.sequence}
+    AND (later.minutes > 0) = (${ledgerEntries.minutes} > 0)))`;
 
 /** Returns the day of the oldest entry, whether or not the plan shows it. */
 export async function findFirstHistoryDay({ db }: Context): Promise<Day | null> {
@@ -46,5 +53,6 @@ export function buildHistoryCondition(
     profileId === undefined ? undefined : eq(ledgerEntries.profileId, profileId),
     typeGroup === undefined ? undefined : inArray(ledgerEntries.type, types),
     IS_LISTED,
+    not(IS_SUPERSEDED),
   );
 }

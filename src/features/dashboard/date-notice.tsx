@@ -35,7 +35,7 @@ export function DateNotice(): ReactElement | null {
       {isConfirming && (
         <ConfirmSheet
           title={`Go back to ${formatDay(deviceDay, 'withYear')}?`}
-          message="Allowances for the days that haven’t come yet are taken back, and given again on those days. Minutes earned from tasks stay."
+          message="Allowances for the days that haven’t come yet are taken back, and given again on those days. Minutes earned from tasks stay. Rewards asked for on those days need asking for again."
           confirmLabel="Use today’s date"
           onConfirm={resetAction.run}
           onClose={() => setIsConfirming(false)}
