@@ -105,6 +105,10 @@ module.exports = defineConfig([
               message:
                 'Import each icon from phosphor-react-native/src/icons; the barrel adds 5.6 MB.',
             },
+            {
+              name: 'zod',
+              message: 'Import from zod/v3; the main entry bundles every locale and adds 0.6 MB.',
+            },
           ],
         },
       ],

@@ -1,6 +1,6 @@
 import { RefusalError } from './refusal';
 import {
-  createTextSchema,
+  createRequiredTextSchema,
   createWholeNumberSchema,
   dayRangeSchema,
   findInputError,
@@ -8,8 +8,8 @@ import {
   weekdaysSchema,
 } from './validation';
 
-describe('createTextSchema', () => {
-  const schema = createTextSchema(3).min(1, 'Enter a name.');
+describe('createRequiredTextSchema', () => {
+  const schema = createRequiredTextSchema(3, 'Enter a name.');
 
   it('trims before it counts', () => {
     expect(parseInput(schema, '  Ada\n')).toBe('Ada');

@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
+import { ICON_NAMES } from './pictures';
 import { RefusalError } from './refusal';
 import { countDaysBetween, type DayRange, WEEKDAYS } from './time/day';
 
@@ -16,25 +17,38 @@ function removeNulCharacters(text: string): string {
   return text.replaceAll('\0', '');
 }
 
-export function createTextSchema(maxLength: number): z.ZodString {
+export function createTextSchema(maxLength: number): z.ZodType<string> {
   return z
     .string()
-    .overwrite(removeNulCharacters)
-    .trim()
+    .transform((text) => removeNulCharacters(text).trim())
     .refine((text) => fitsLength(text, maxLength), `Use ${maxLength} characters or fewer.`);
 }
 
-export function createWholeNumberSchema({ min, max }: { min: number; max: number }): z.ZodInt {
+export function createRequiredTextSchema(
+  maxLength: number,
+  emptyMessage: string,
+): z.ZodType<string> {
+  return createTextSchema(maxLength).refine((text) => text !== '', emptyMessage);
+}
+
+export function createWholeNumberSchema({ min, max }: { min: number; max: number }): z.ZodNumber {
   const message = `Enter a whole number from ${min} to ${max}.`;
-  return z.int(message).min(min, message).max(max, message);
+  return z.number({ message }).int(message).min(min, message).max(max, message);
+}
+
+/** `z.enum` accepts only a tuple of strings. */
+function createOneOfSchema<Value>(values: readonly Value[]): z.ZodType<Value> {
+  return z.custom<Value>((input) => values.some((value) => value === input));
 }
 
 export const idSchema = z.string().min(1).max(64);
 
-export const daySchema = z.iso.date('Choose a date.');
+export const iconSchema = createOneOfSchema(ICON_NAMES);
+
+export const daySchema = z.string().date('Choose a date.');
 
 export const weekdaysSchema = z
-  .array(z.literal(WEEKDAYS))
+  .array(createOneOfSchema(WEEKDAYS))
   .min(1, 'Choose at least one day.')
   .max(WEEKDAYS.length);
 
@@ -57,6 +71,6 @@ export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): O
 }
 
 /** Returns the message with which `parseInput` would refuse `input`, so a screen can show it first. */
-export function findInputError(schema: z.ZodType, input: unknown): string | undefined {
+export function findInputError(schema: z.ZodType<unknown>, input: unknown): string | undefined {
   return schema.safeParse(input).error?.issues[0]?.message;
 }

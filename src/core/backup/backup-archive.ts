@@ -1,5 +1,5 @@
 import { strFromU8 } from 'fflate';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { RefusalError, refuseOnFailure } from '@/core/refusal';
 import { photoFileNameSchema } from '@/core/reports/report-schema';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { settingsSchema } from '@/core/family/family-schema';
 import { RefusalError } from '@/core/refusal';
@@ -32,10 +32,10 @@ export function getPageEntryName(tableName: string, pageIndex: number): string {
 }
 
 /** A later instant has no `YYYY-MM-DD` day, so formatting it would throw. */
-export const instantSchema = z.int().min(0).max(Date.UTC(9999, 0));
+export const instantSchema = z.number().int().min(0).max(Date.UTC(9999, 0));
 
 /** The part of the manifest that every format version has. */
-export const manifestVersionSchema = z.object({ version: z.int().min(1) });
+export const manifestVersionSchema = z.object({ version: z.number().int().min(1) });
 
 export const manifestSchema = manifestVersionSchema.extend({
   createdAt: instantSchema,
@@ -43,6 +43,6 @@ export const manifestSchema = manifestVersionSchema.extend({
   day: daySchema,
   /** An allow-list: parsing a family space removes its PIN and recovery columns. */
   family: settingsSchema.extend({ id: idSchema, createdAt: instantSchema }),
-  rowCounts: z.record(z.string(), z.int().min(0)),
+  rowCounts: z.record(z.string(), z.number().int().safe().min(0)),
 });
 export type Manifest = z.infer<typeof manifestSchema>;

@@ -1,6 +1,6 @@
 import { getTableName } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import * as tables from '@/core/database/schema';
 import { BUCKETS, LEDGER_ENTRY_TYPES } from '@/core/ledger/ledger-entry';
@@ -10,13 +10,15 @@ import { getFullValueMin, REPORT_STATUSES } from '@/core/reports/report';
 import { commentSchema, newReportSchema } from '@/core/reports/report-schema';
 import { REWARD_REQUEST_STATUSES } from '@/core/rewards/reward';
 import { rewardSchema } from '@/core/rewards/reward-schema';
-import { ruleSetSchema } from '@/core/rules/rule-set-schema';
+import { hasRequiredRanges, ruleSetFieldsSchema } from '@/core/rules/rule-set-schema';
 import { taskSchema } from '@/core/tasks/task-schema';
 import { SEC_PER_MIN } from '@/core/time/duration';
 import { TIMER_STATES } from '@/core/timer/timer-session';
 import { createWholeNumberSchema, daySchema, idSchema } from '@/core/validation';
 
 import { instantSchema } from './backup-format';
+
+const int32Schema = createWholeNumberSchema({ min: -(2 ** 31), max: 2 ** 31 - 1 });
 
 export interface BackupTable<Row = Record<string, unknown>> {
   name: string;
@@ -64,12 +66,14 @@ export const REWARD_TABLE = defineTable(
 
 const RULE_SET_TABLE = defineTable(
   tables.ruleSets,
-  ruleSetSchema.safeExtend({
-    specialRanges: z.array(
-      ruleSetSchema.shape.specialRanges.element.safeExtend({ createdAt: instantSchema }),
-    ),
-    createdAt: instantSchema,
-  }),
+  ruleSetFieldsSchema
+    .extend({
+      specialRanges: z.array(
+        ruleSetFieldsSchema.shape.specialRanges.element.and(z.object({ createdAt: instantSchema })),
+      ),
+      createdAt: instantSchema,
+    })
+    .refine(hasRequiredRanges),
 );
 
 const CALENDAR_EXCEPTION_TABLE = defineTable(
@@ -89,7 +93,7 @@ export const REPORT_TABLE = defineTable(
       ...taskSchema.pick({ title: true, icon: true, valueMin: true, countable: true }).shape,
       note: newReportSchema.shape.note.nullable(),
       status: z.enum(REPORT_STATUSES),
-      awardedMin: z.int().min(0).nullable(),
+      awardedMin: z.number().int().min(0).nullable(),
       parentComment: commentSchema.nullable(),
       day: daySchema,
       createdAt: instantSchema,
@@ -118,7 +122,7 @@ const TIMER_SESSION_TABLE = defineTable(
       profileId: idSchema,
       state: z.enum(TIMER_STATES),
       debitMin: createWholeNumberSchema(TRANSFER_MIN_RANGE),
-      remainingSec: z.int().min(0),
+      remainingSec: z.number().int().min(0),
       checkpointAt: instantSchema,
       startedAt: instantSchema,
       pausedAt: instantSchema.nullable(),
@@ -131,17 +135,17 @@ const TIMER_SESSION_TABLE = defineTable(
 const LEDGER_ENTRY_TABLE = defineTable(
   tables.ledgerEntries,
   z.object({
-    sequence: z.int32().min(1),
+    sequence: int32Schema.min(1),
     id: idSchema,
     profileId: idSchema,
     type: z.enum(LEDGER_ENTRY_TYPES),
-    minutes: z.int32(),
+    minutes: int32Schema,
     bucket: z.enum(BUCKETS),
     counterBucket: z.enum(BUCKETS).nullable(),
     refId: idSchema.nullable(),
     reversedEntryId: idSchema.nullable(),
     title: z
-      .union([taskSchema.shape.title, rewardSchema.shape.name, ruleSetSchema.shape.name])
+      .union([taskSchema.shape.title, rewardSchema.shape.name, ruleSetFieldsSchema.shape.name])
       .nullable(),
     icon: taskSchema.shape.icon.nullable(),
     reason: adjustmentSchema.shape.reason.nullable(),
@@ -152,7 +156,7 @@ const LEDGER_ENTRY_TABLE = defineTable(
 
 const ROLLOVER_EFFECT_TABLE = defineTable(
   tables.rolloverEffects,
-  z.object({ profileId: idSchema, day: daySchema, bankMin: z.int32(), todayMin: z.int32() }),
+  z.object({ profileId: idSchema, day: daySchema, bankMin: int32Schema, todayMin: int32Schema }),
 );
 
 /** Each table comes after the tables that its foreign keys refer to. */

@@ -1,15 +1,19 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { credentialsSchema } from '@/core/pin/pin-schema';
 import { profileSchema } from '@/core/profiles/profile-schema';
-import { createTextSchema, createWholeNumberSchema, weekdaysSchema } from '@/core/validation';
+import {
+  createRequiredTextSchema,
+  createWholeNumberSchema,
+  weekdaysSchema,
+} from '@/core/validation';
 
 import { COLOR_SCHEME_SETTINGS, THEME_NAMES } from './appearance';
 
 export const FAMILY_NAME_MAX_LENGTH = 40;
 
 export const settingsSchema = z.object({
-  name: createTextSchema(FAMILY_NAME_MAX_LENGTH).min(1, 'Enter a name for your family.'),
+  name: createRequiredTextSchema(FAMILY_NAME_MAX_LENGTH, 'Enter a name for your family.'),
   theme: z.enum(THEME_NAMES),
   colorScheme: z.enum(COLOR_SCHEME_SETTINGS),
   analyticsOptIn: z.boolean(),

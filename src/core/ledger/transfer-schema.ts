@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { createTextSchema, createWholeNumberSchema, idSchema } from '@/core/validation';
+import { createRequiredTextSchema, createWholeNumberSchema, idSchema } from '@/core/validation';
 
 import { BUCKETS } from './ledger-entry';
 
@@ -22,6 +22,6 @@ export type TransferInput = z.infer<typeof transferSchema>;
 export const adjustmentSchema = balanceChangeSchema.extend({
   bucket: z.enum(BUCKETS),
   direction: z.enum(['add', 'remove']),
-  reason: createTextSchema(REASON_MAX_LENGTH).min(1, 'Give a reason. It shows in History.'),
+  reason: createRequiredTextSchema(REASON_MAX_LENGTH, 'Give a reason. It shows in History.'),
 });
 export type AdjustmentInput = z.infer<typeof adjustmentSchema>;

@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { createTextSchema } from '@/core/validation';
+import { createRequiredTextSchema } from '@/core/validation';
 
 export const PIN_LENGTH_RANGE = { min: 4, max: 6 };
 export const RECOVERY_QUESTION_MAX_LENGTH = 100;
@@ -14,8 +14,8 @@ export const pinSchema = z
   );
 
 export const recoverySchema = z.object({
-  question: createTextSchema(RECOVERY_QUESTION_MAX_LENGTH).min(1, 'Choose or write a question.'),
-  answer: createTextSchema(RECOVERY_ANSWER_MAX_LENGTH).min(1, 'Enter your answer.'),
+  question: createRequiredTextSchema(RECOVERY_QUESTION_MAX_LENGTH, 'Choose or write a question.'),
+  answer: createRequiredTextSchema(RECOVERY_ANSWER_MAX_LENGTH, 'Enter your answer.'),
 });
 export type Recovery = z.infer<typeof recoverySchema>;
 

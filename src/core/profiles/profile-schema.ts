@@ -1,13 +1,13 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { AVATAR_NAMES, COLOUR_NAMES } from '@/core/pictures';
-import { createTextSchema, idSchema } from '@/core/validation';
+import { createRequiredTextSchema, idSchema } from '@/core/validation';
 
 export const PROFILE_NAME_MAX_LENGTH = 30;
 
 export const profileSchema = z.object({
   id: idSchema,
-  name: createTextSchema(PROFILE_NAME_MAX_LENGTH).min(1, 'Enter a name.'),
+  name: createRequiredTextSchema(PROFILE_NAME_MAX_LENGTH, 'Enter a name.'),
   colour: z.enum(COLOUR_NAMES),
   avatar: z.enum(AVATAR_NAMES),
 });

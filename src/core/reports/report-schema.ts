@@ -1,6 +1,11 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { createTextSchema, createWholeNumberSchema, idSchema } from '@/core/validation';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  createWholeNumberSchema,
+  idSchema,
+} from '@/core/validation';
 
 export const QUANTITY_RANGE = { min: 1, max: 99 };
 export const NOTE_MAX_LENGTH = 500;
@@ -25,4 +30,7 @@ export const newReportSchema = reportDetailsSchema.extend({
 export type NewReport = z.infer<typeof newReportSchema>;
 
 export const commentSchema = createTextSchema(COMMENT_MAX_LENGTH);
-export const retryCommentSchema = commentSchema.min(1, 'Say what needs another try.');
+export const retryCommentSchema = createRequiredTextSchema(
+  COMMENT_MAX_LENGTH,
+  'Say what needs another try.',
+);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { CommandContext } from '@/core/context';
 import { insertRows } from '@/core/database/rows';

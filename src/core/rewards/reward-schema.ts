@@ -1,7 +1,11 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { ICON_NAMES } from '@/core/pictures';
-import { createTextSchema, createWholeNumberSchema, idSchema } from '@/core/validation';
+import {
+  createRequiredTextSchema,
+  createWholeNumberSchema,
+  iconSchema,
+  idSchema,
+} from '@/core/validation';
 
 import { REWARD_KINDS } from './reward';
 
@@ -10,8 +14,8 @@ export const REWARD_COST_MIN_RANGE = { min: 1, max: 9999 };
 
 export const rewardSchema = z.object({
   id: idSchema,
-  name: createTextSchema(REWARD_NAME_MAX_LENGTH).min(1, 'Give the reward a name.'),
-  icon: z.enum(ICON_NAMES),
+  name: createRequiredTextSchema(REWARD_NAME_MAX_LENGTH, 'Give the reward a name.'),
+  icon: iconSchema,
   costMin: createWholeNumberSchema(REWARD_COST_MIN_RANGE),
   kind: z.enum(REWARD_KINDS),
   assignedProfileIds: z.array(idSchema),

@@ -1,5 +1,5 @@
 import { and, inArray, isNotNull, lt, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { CommandContext, Context } from '@/core/context';
 import { reports } from '@/core/database/schema';
@@ -17,7 +17,7 @@ import {
 export const PHOTO_AGES = ['year', 'threeMonths', 'month', 'week'] as const;
 export type PhotoAge = (typeof PHOTO_AGES)[number];
 
-const photoAgeSchema = z.enum(PHOTO_AGES, 'Choose which photos to remove.');
+const photoAgeSchema = z.enum(PHOTO_AGES, { message: 'Choose which photos to remove.' });
 
 export interface PhotoTotal {
   photoCount: number;

@@ -1,9 +1,9 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { ICON_NAMES } from '@/core/pictures';
 import {
-  createTextSchema,
+  createRequiredTextSchema,
   createWholeNumberSchema,
+  iconSchema,
   idSchema,
   weekdaysSchema,
 } from '@/core/validation';
@@ -16,8 +16,8 @@ export const DAILY_LIMIT_RANGE = { min: 1, max: 10 };
 
 export const taskSchema = z.object({
   id: idSchema,
-  title: createTextSchema(TASK_TITLE_MAX_LENGTH).min(1, 'Give the task a name.'),
-  icon: z.enum(ICON_NAMES),
+  title: createRequiredTextSchema(TASK_TITLE_MAX_LENGTH, 'Give the task a name.'),
+  icon: iconSchema,
   valueMin: createWholeNumberSchema(TASK_VALUE_MIN_RANGE),
   countable: z.boolean(),
   dailyLimit: createWholeNumberSchema(DAILY_LIMIT_RANGE),

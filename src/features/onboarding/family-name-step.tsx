@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FAMILY_NAME_MAX_LENGTH, familyNameSchema } from '@/core/family/family-schema';
+import { createResolver } from '@/features/common/form-resolver';
 import { type StepProps, StepScreen } from '@/features/common/step-screen';
 import { Button } from '@/ui/components/button';
 import { PageIntro } from '@/ui/components/page-intro';
@@ -21,7 +21,7 @@ export function FamilyNameStep({
 }: FamilyNameStepProps): ReactElement {
   const { control, handleSubmit } = useForm({
     defaultValues: { name: defaultName },
-    resolver: zodResolver(familyNameSchema),
+    resolver: createResolver(familyNameSchema),
   });
   const submitForm = (): void => void handleSubmit(({ name }) => onSubmit(name))();
 

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { createFamily } from '@/core/family/family-commands';
 import { type ProfileInput, profileSchema } from '@/core/profiles/profile-schema';
+import { createResolver } from '@/features/common/form-resolver';
 import { NewPinStep } from '@/features/common/pin/new-pin-step';
 import { INITIAL_RECOVERY, RecoveryStep } from '@/features/common/pin/recovery-step';
 import type { StepProps } from '@/features/common/step-screen';
@@ -28,7 +28,7 @@ export function SetupScreen(): ReactElement {
   const [answers, setAnswers] = useState({ pin: '', recovery: INITIAL_RECOVERY, name: '' });
   const profileForm = useForm<ProfileInput>({
     defaultValues: { id: useUuid(), name: '', avatar: 'fox', colour: 'orange' },
-    resolver: zodResolver(profileSchema),
+    resolver: createResolver(profileSchema),
   });
 
   const finishAction = useAction(async (profile: ProfileInput) => {

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,6 +7,7 @@ import type { Profile } from '@/core/profiles/profile';
 import { saveProfile } from '@/core/profiles/profile-commands';
 import { type ProfileInput, profileSchema } from '@/core/profiles/profile-schema';
 import { EditorScreen } from '@/features/common/editor-screen';
+import { createResolver } from '@/features/common/form-resolver';
 import { ProfileFields } from '@/features/common/profile-fields';
 import { PageFallback } from '@/features/common/query-view';
 import { useAppStatus } from '@/state/app-status';
@@ -33,7 +33,7 @@ function ProfileEditor({ title, profiles, profileId }: ProfileEditorProps): Reac
   const [profile] = useState(profiles.find(({ id }) => id === profileId));
   const form = useForm<ProfileInput>({
     defaultValues: profile ?? buildNewProfile(profileId, profiles),
-    resolver: zodResolver(profileSchema),
+    resolver: createResolver(profileSchema),
   });
   const otherActiveCount = profiles.filter(
     ({ id, archived }) => id !== profileId && !archived,

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { ChatCircleDotsIcon } from 'phosphor-react-native/src/icons/ChatCircleDots';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
@@ -16,6 +15,7 @@ import {
   newReportSchema,
   QUANTITY_RANGE,
 } from '@/core/reports/report-schema';
+import { createResolver } from '@/features/common/form-resolver';
 import { useAction } from '@/features/common/use-action';
 import { WithdrawSheet } from '@/features/common/withdraw-sheet';
 import { useCore } from '@/state/core';
@@ -60,7 +60,7 @@ export function ReportForm({ task, retryReport, defaultValues }: ReportFormData)
   const [phase, setPhase] = useState<'editing' | 'withdrawing' | 'finished'>('editing');
   const { control, formState, getValues, handleSubmit } = useForm({
     defaultValues,
-    resolver: zodResolver(newReportSchema),
+    resolver: createResolver(newReportSchema),
   });
   const { field: photo } = useController({ control, name: 'photoUri' });
   const quantity = useWatch({ control, name: 'quantity' });

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
@@ -14,6 +13,7 @@ import {
 } from '@/core/rewards/reward-schema';
 import { CustomLimitBanner } from '@/features/common/custom-limit-banner';
 import { EditorScreen } from '@/features/common/editor-screen';
+import { createResolver } from '@/features/common/form-resolver';
 import { IconField } from '@/features/common/icon-field';
 import { AssigneeField } from '@/features/common/profile-chips';
 import { PageFallback } from '@/features/common/query-view';
@@ -52,7 +52,7 @@ function RewardEditor({
   const [reward] = useState(rewards.find(({ id }) => id === rewardId));
   const form = useForm<RewardInput>({
     defaultValues: reward ?? { ...NEW_REWARD, id: rewardId },
-    resolver: zodResolver(rewardSchema),
+    resolver: createResolver(rewardSchema),
   });
   const { control } = form;
   const { field: icon } = useController({ control, name: 'icon' });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import type { CarryMode } from '@/core/rules/rule-set';
-import { type RuleSetInput, ruleSetSchema } from '@/core/rules/rule-set-schema';
+import { type RuleSetInput, ruleSetFieldsSchema } from '@/core/rules/rule-set-schema';
 import { ListCard } from '@/ui/components/card';
 import { Text } from '@/ui/components/text';
 import { FormStepperRow } from '@/ui/forms/form-fields';
@@ -35,7 +35,10 @@ export function DayRulesFields({ form, hasOtherRuleSets }: DayRulesFieldsProps):
 
   function changeCarryMode(mode: CarryMode): void {
     // An invalid `carryCapMin` would block saving while its field and error are hidden.
-    if (mode !== 'capped' && !ruleSetSchema.shape.carryCapMin.safeParse(carryCapMin).success) {
+    if (
+      mode !== 'capped' &&
+      !ruleSetFieldsSchema.shape.carryCapMin.safeParse(carryCapMin).success
+    ) {
       form.resetField('carryCapMin');
     }
     carryMode.onChange(mode);

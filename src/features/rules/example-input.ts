@@ -1,5 +1,5 @@
 import type { DayRules } from '@/core/rules/rule-set';
-import { ruleSetSchema } from '@/core/rules/rule-set-schema';
+import { ruleSetFieldsSchema } from '@/core/rules/rule-set-schema';
 
 import { NUMBER_FIELDS } from './number-fields';
 
@@ -17,7 +17,7 @@ export function getExampleRemainingMin(rules: DayRules): number {
 export function findExampleError(rules: DayRules): string | undefined {
   const field = Object.values(NUMBER_FIELDS)
     .filter(({ name }) => name !== 'carryCapMin' || rules.carryMode === 'capped')
-    .find(({ name }) => !ruleSetSchema.shape[name].safeParse(rules[name]).success);
+    .find(({ name }) => !ruleSetFieldsSchema.shape[name].safeParse(rules[name]).success);
   return (
     field && `“${field.label}” needs a whole number from ${field.range.min} to ${field.range.max}.`
   );

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { type ReactElement, useState } from 'react';
@@ -9,6 +8,7 @@ import { deleteRuleSet, saveRuleSet } from '@/core/rules/rule-set-commands';
 import { type RuleSetInput, ruleSetSchema } from '@/core/rules/rule-set-schema';
 import type { RuleConfig } from '@/core/rules/select-rule-set';
 import { EditorScreen } from '@/features/common/editor-screen';
+import { createResolver } from '@/features/common/form-resolver';
 import { PageFallback } from '@/features/common/query-view';
 import { useAppStatus, useDateFormatter } from '@/state/app-status';
 import { useCore } from '@/state/core';
@@ -46,7 +46,7 @@ function RuleEditor({ ruleConfig, ruleSetId, draftDayType }: RuleEditorProps): R
   const [defaultValues] = useState(
     () => ruleSet ?? { ...buildDraft(draftDayType, ruleSets, profiles), id: ruleSetId },
   );
-  const form = useForm<RuleSetInput>({ defaultValues, resolver: zodResolver(ruleSetSchema) });
+  const form = useForm<RuleSetInput>({ defaultValues, resolver: createResolver(ruleSetSchema) });
   const isScopeFirst = defaultValues.dayType === 'special' || defaultValues.profileId !== null;
   const scopeFields = <ScopeFields form={form} ruleSets={ruleSets} />;
 

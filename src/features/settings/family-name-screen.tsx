@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { updateSettings } from '@/core/family/family-commands';
 import { FAMILY_NAME_MAX_LENGTH, familyNameSchema } from '@/core/family/family-schema';
 import { EditorScreen } from '@/features/common/editor-screen';
+import { createResolver } from '@/features/common/form-resolver';
 import { useFamily } from '@/state/app-status';
 import { useCore } from '@/state/core';
 import { FormTextField } from '@/ui/forms/form-fields';
@@ -12,7 +12,7 @@ import { FormTextField } from '@/ui/forms/form-fields';
 export function FamilyNameScreen(): ReactElement {
   const { runCommand } = useCore();
   const { name } = useFamily();
-  const form = useForm({ defaultValues: { name }, resolver: zodResolver(familyNameSchema) });
+  const form = useForm({ defaultValues: { name }, resolver: createResolver(familyNameSchema) });
 
   return (
     <EditorScreen

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
@@ -16,6 +15,7 @@ import {
 import { WEEKDAYS } from '@/core/time/day';
 import { CustomLimitBanner } from '@/features/common/custom-limit-banner';
 import { EditorScreen } from '@/features/common/editor-screen';
+import { createResolver } from '@/features/common/form-resolver';
 import { IconField } from '@/features/common/icon-field';
 import { PageFallback } from '@/features/common/query-view';
 import { useAppStatus } from '@/state/app-status';
@@ -54,7 +54,7 @@ function TaskEditor({
   const [task] = useState(tasks.find(({ id }) => id === taskId));
   const form = useForm<TaskInput>({
     defaultValues: task ?? { ...NEW_TASK, id: taskId },
-    resolver: zodResolver(taskSchema),
+    resolver: createResolver(taskSchema),
   });
   const { control } = form;
   const { field: icon } = useController({ control, name: 'icon' });

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -14,6 +13,8 @@ import { ListCard } from '@/ui/components/card';
 import { PageIntro } from '@/ui/components/page-intro';
 import { ChoiceRow } from '@/ui/forms/choice-row';
 import { FormTextField } from '@/ui/forms/form-fields';
+
+import { createResolver } from '../form-resolver';
 
 const SUGGESTED_QUESTIONS = [
   'Who was your first boss?',
@@ -38,7 +39,7 @@ export function RecoveryStep({
 }: RecoveryStepProps): ReactElement {
   const { control, handleSubmit, setValue, setFocus } = useForm({
     defaultValues,
-    resolver: zodResolver(recoverySchema),
+    resolver: createResolver(recoverySchema),
   });
   const question = useWatch({ control, name: 'question' });
   const isOwnQuestion = !SUGGESTED_QUESTIONS.some((suggestion) => suggestion === question);

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -12,6 +11,7 @@ import {
   TRANSFER_MIN_RANGE,
 } from '@/core/ledger/transfer-schema';
 import { adjustMinutes, undoTransfer } from '@/core/ledger/transfers';
+import { createResolver } from '@/features/common/form-resolver';
 import { useAction } from '@/features/common/use-action';
 import { useUndoToast } from '@/features/common/use-undo-toast';
 import { useCore } from '@/state/core';
@@ -47,7 +47,7 @@ export function AdjustmentForm({
       minutes: 10,
       reason: '',
     },
-    resolver: zodResolver(adjustmentSchema),
+    resolver: createResolver(adjustmentSchema),
   });
   const [direction, bucket, minutes] = useWatch({
     control,
