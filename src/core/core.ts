@@ -1,5 +1,5 @@
 import { confirmExpiry, needsExpiryConfirmation } from './billing/entitlement';
-import { type CommandContext, loadContext, type Context } from './context';
+import { type CommandContext, type Context, loadContext } from './context';
 import { type Db, openDatabase } from './database/database';
 import { createSerialQueue } from './database/serial-queue';
 import { applyDueRollovers } from './rollover/apply-rollovers';
@@ -23,6 +23,7 @@ export type Operation<Args extends unknown[], Result> = (
 
 export interface Core {
   services: Services;
+  /** `query` never writes SQL. The PIN checks use its queue to serialize their attempt counts. */
   runQuery: <Args extends unknown[], Result>(
     query: Query<Args, Result>,
     ...args: Args
@@ -32,6 +33,11 @@ export interface Core {
     command: Command<Args, Result>,
     ...args: Args
   ) => Promise<Result>;
+  /** Runs `write` in one transaction, without a rollover. */
+  runWrite: <Args extends unknown[]>(
+    write: (context: Context, ...args: Args) => Promise<void>,
+    ...args: Args
+  ) => Promise<void>;
   eraseDatabase: () => Promise<void>;
   close: () => Promise<void>;
 }
@@ -67,6 +73,8 @@ export async function openCore(services: Services): Promise<Core> {
       await Promise.all(effects.map((effect) => enqueueEffect(effect)));
       return result;
     },
+    runWrite: (write, ...args) =>
+      database.transact(async (db) => write(await loadContext(db, services), ...args)),
     eraseDatabase: () => database.erase(),
     close: () => database.close(),
   };

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { getSubscription, listProducts, type Subscription } from '@/core/billing/store-operations';
 import type { Operation } from '@/core/core';
@@ -7,7 +7,6 @@ import type { Product } from '@/core/services/billing';
 import { useCore, useCoreQuery } from './core';
 import { useParentMode } from './parent-mode';
 import { getQueryKey } from './query-keys';
-import { refreshQueries } from './runtime';
 
 type StoreOperationRunner = <Args extends unknown[], Result>(
   operation: Operation<Args, Result>,
@@ -31,10 +30,7 @@ export function useSubscription(): UseQueryResult<Subscription | null> {
 /** Returns a function that runs an operation which can open the store's sheet. */
 export function useStoreOperationRunner(): StoreOperationRunner {
   const core = useCore();
-  const queryClient = useQueryClient();
   const { runWithSystemOverlay } = useParentMode();
 
-  // The entitlement is stored outside a command, so nothing else refreshes the queries.
-  return (operation, ...args) =>
-    runWithSystemOverlay(() => operation(core, ...args)).finally(() => refreshQueries(queryClient));
+  return (operation, ...args) => runWithSystemOverlay(() => operation(core, ...args));
 }

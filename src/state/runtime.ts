@@ -22,7 +22,7 @@ type RuntimeState =
   | { status: 'ready'; runtime: Runtime }
   | { status: 'failed'; error: unknown };
 
-export function refreshQueries(queryClient: QueryClient): void {
+function refreshQueries(queryClient: QueryClient): void {
   // A form takes its initial values from its first result, which must not be a stale one.
   queryClient.removeQueries({ type: 'inactive' });
   // Without the cancellation, a first read that is under way would be kept although it is stale.
@@ -37,6 +37,7 @@ function addQueryRefresh(core: Core, queryClient: QueryClient): Core {
   return {
     ...core,
     runCommand: (command, ...args) => core.runCommand(command, ...args).finally(refresh),
+    runWrite: (write, ...args) => core.runWrite(write, ...args).finally(refresh),
     eraseDatabase: () => core.eraseDatabase().finally(refresh),
   };
 }
@@ -59,7 +60,8 @@ async function startRuntime(services: Services): Promise<Runtime> {
   const queryClient = createQueryClient(services);
   const core = await openCore(services);
   try {
-    await core.runCommand(checkpointTimers);
+    // On a full disk this write fails, but the stored data can still be shown.
+    await core.runCommand(checkpointTimers).catch((error: unknown) => reportCrash(services, error));
     await queryClient.fetchQuery(getQueryOptions(core, 'profileSummaries', listProfileSummaries));
     const initialStatus = await core.runQuery(getAppStatus);
     return { core: addQueryRefresh(core, queryClient), queryClient, initialStatus };

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
 import { refreshEntitlement } from '@/core/billing/store-operations';
@@ -6,21 +5,16 @@ import { refreshEntitlement } from '@/core/billing/store-operations';
 import { useAppStatus } from './app-status';
 import { useCore } from './core';
 import { runDetached } from './run-detached';
-import { refreshQueries } from './runtime';
 import { useAppStateChange } from './use-app-state-change';
 
 /** Asks the store at launch, on foreground, on the store's own updates, and for a new family. */
 export function useEntitlementSync(): void {
   const core = useCore();
-  const queryClient = useQueryClient();
   const familyId = useAppStatus().family?.id;
 
   const syncEntitlement = useCallback(() => {
-    runDetached(
-      core.services,
-      refreshEntitlement(core).then(() => refreshQueries(queryClient)),
-    );
-  }, [core, queryClient]);
+    runDetached(core.services, refreshEntitlement(core));
+  }, [core]);
 
   useEffect(() => {
     // Without this check, erasing would store the entitlement again in the empty database.

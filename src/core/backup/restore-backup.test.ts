@@ -131,7 +131,7 @@ describe('restoreBackup', () => {
     const { profileId, services } = family;
     const draft = { id: 'a', profileId, taskId: 'b', quantity: 1, note: '', photoUri: null };
     await pickReportPhoto(services, 'camera', draft);
-    await family.runQuery(recordMemberVisit, profileId);
+    await recordMemberVisit(family.core, profileId);
 
     await restoreBackupBytes(family, await createBackupBytes(family));
 

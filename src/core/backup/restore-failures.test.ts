@@ -22,7 +22,7 @@ let initialState: Awaited<ReturnType<typeof readDeviceState>>;
 async function createTargetFamily() {
   const target = await createFullFamily();
   await target.runCommand(resumeTimer, target.profileId);
-  await target.runQuery(recordMemberVisit, target.profileId);
+  await recordMemberVisit(target.core, target.profileId);
   return target;
 }
 

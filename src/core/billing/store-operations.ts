@@ -62,7 +62,7 @@ export function calculateYearlySavingPercent(products: Product[]): number | null
 
 async function applyStoreAnswer(core: Core, answer: StoreEntitlement): Promise<void> {
   // A command would roll over first, and treat the days that `answer` renews as Free.
-  await core.runQuery(saveEntitlement, answer);
+  await core.runWrite(saveEntitlement, answer);
   // The purchase is paid and stored, so a failure is not shown. Every refresh retries.
   await awaitStoreQuery(core.services.billing.finishPurchases()).catch(() => undefined);
 }

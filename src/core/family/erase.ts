@@ -9,7 +9,7 @@ export function isEraseConfirmed(confirmation: string): boolean {
   return confirmation.trim().toUpperCase() === ERASE_CONFIRMATION;
 }
 
-async function eraseDeviceData({
+export async function eraseDeviceData({
   notifications,
   photos,
   files,
@@ -36,12 +36,12 @@ export async function eraseAllData(
     });
   }
   await core.runQuery(verifyPin, input.pin);
-  // The database goes first: if the app is killed after it, the next launch removes the files.
+  // The database goes first: if the app is killed after it, the next launch removes the rest.
   await core.eraseDatabase();
   await eraseDeviceData(core.services);
 }
 
-/** Removes the same data when the database cannot be opened, and so has no PIN to check. */
+/** Removes the same data after a failed start. The caller checks the PIN with `verifyStoredPin`. */
 export async function eraseStoredData(services: Services): Promise<void> {
   await services.sqlStorage.deleteDatabase();
   await eraseDeviceData(services);

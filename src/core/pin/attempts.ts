@@ -1,5 +1,6 @@
 import type { Context } from '@/core/context';
 import { RefusalError } from '@/core/refusal';
+import { type FieldValidators, hasValidFields, readStoredJson } from '@/core/storage/stored-json';
 import { advanceCountdown, type Countdown } from '@/core/time/duration';
 
 const MAX_ATTEMPT_COUNT = 5;
@@ -15,20 +16,41 @@ interface Attempts {
   lockout?: Countdown;
 }
 
+/** Needs no database, so that attempts are also counted when the app fails to start. */
+type AttemptContext = Pick<Context, 'services' | 'now'>;
+
+const ATTEMPTS_VALIDATORS: FieldValidators<Attempts> = {
+  failedCount: Number.isInteger,
+  lockout: (lockout) =>
+    lockout === undefined ||
+    hasValidFields<Countdown>(lockout, {
+      remainingSec: Number.isInteger,
+      checkpointAt: Number.isFinite,
+    }),
+};
+
 function getStorageKey(kind: SecretKind): string {
   return `attempts.${kind}`;
 }
 
-async function readAttempts({ services }: Context, kind: SecretKind): Promise<Attempts> {
-  const json = await services.keyValueStorage.getItem(getStorageKey(kind));
-  return json ? (JSON.parse(json) as Attempts) : { failedCount: 0 };
+async function readAttempts({ services }: AttemptContext, kind: SecretKind): Promise<Attempts> {
+  const attempts = await readStoredJson<Attempts>(
+    services.keyValueStorage,
+    getStorageKey(kind),
+    ATTEMPTS_VALIDATORS,
+  );
+  return attempts ?? { failedCount: 0 };
 }
 
-function writeAttempts({ services }: Context, kind: SecretKind, attempts: Attempts): Promise<void> {
+function writeAttempts(
+  { services }: AttemptContext,
+  kind: SecretKind,
+  attempts: Attempts,
+): Promise<void> {
   return services.keyValueStorage.setItem(getStorageKey(kind), JSON.stringify(attempts));
 }
 
-export function clearAttempts({ services }: Context, kind: SecretKind): Promise<void> {
+export function clearAttempts({ services }: AttemptContext, kind: SecretKind): Promise<void> {
   return services.keyValueStorage.removeItem(getStorageKey(kind));
 }
 
@@ -36,7 +58,7 @@ export function clearAttempts({ services }: Context, kind: SecretKind): Promise<
  * Returns the seconds until the next attempt, or 0. It stores the value, so that setting the
  * clock back cannot lengthen the lockout.
  */
-export async function advanceLockout(context: Context, kind: SecretKind): Promise<number> {
+export async function advanceLockout(context: AttemptContext, kind: SecretKind): Promise<number> {
   const attempts = await readAttempts(context, kind);
   if (!attempts.lockout?.remainingSec) {
     return 0;
@@ -48,7 +70,7 @@ export async function advanceLockout(context: Context, kind: SecretKind): Promis
 
 /** Counts an attempt, and refuses if it is wrong or made during a lockout. */
 export async function recordAttempt(
-  context: Context,
+  context: AttemptContext,
   kind: SecretKind,
   isCorrect: boolean,
 ): Promise<void> {

@@ -2,7 +2,7 @@ import type { CryptoService } from '@/core/services/crypto';
 
 import type { Credentials, Recovery } from './pin-schema';
 
-interface PinColumns {
+export interface PinColumns {
   pinHash: string;
   pinSalt: string;
   pinLength: number;

@@ -10,7 +10,7 @@ beforeEach(async () => {
 });
 
 function recordVisit() {
-  return family.runQuery(recordMemberVisit, family.profileId);
+  return recordMemberVisit(family.core, family.profileId);
 }
 
 it('reports the first visit of each day', async () => {

@@ -1,8 +1,10 @@
 import { and, eq, gt, max, sql } from 'drizzle-orm';
 
 import type { Context } from '@/core/context';
+import type { Core } from '@/core/core';
 import { ledgerEntries, streaks } from '@/core/database/schema';
 import type { Services } from '@/core/services';
+import { type FieldValidators, isString, readStoredJson } from '@/core/storage/stored-json';
 import type { Day } from '@/core/time/day';
 
 interface Visit {
@@ -18,6 +20,12 @@ export interface VisitChanges {
   previousStreakDayCount: number;
 }
 
+const VISIT_VALIDATORS: FieldValidators<Visit> = {
+  lastRolloverDay: isString,
+  lastSequence: Number.isInteger,
+  streakDayCount: Number.isInteger,
+};
+
 function getStorageKey(profileId: string): string {
   return `visit.${profileId}`;
 }
@@ -31,7 +39,7 @@ async function sumEarnedMin(
   profileId: string,
   lastVisit: Visit | null,
 ): Promise<number> {
-  // Without a visit, as after a restore, only today's entries are news.
+  // When `lastVisit` is `null`, only entries of `today` are summed.
   const isNew = lastVisit
     ? gt(ledgerEntries.sequence, lastVisit.lastSequence)
     : eq(ledgerEntries.day, today);
@@ -44,15 +52,12 @@ async function sumEarnedMin(
   return row?.earnedMin ?? 0;
 }
 
-/** Returns what happened since the member last opened their screens, and marks it as seen. */
-export async function recordMemberVisit(
+async function getChangesSinceVisit(
   context: Context,
   profileId: string,
-): Promise<VisitChanges> {
-  const { db, services, today } = context;
-  const storageKey = getStorageKey(profileId);
-  const json = await services.keyValueStorage.getItem(storageKey);
-  const lastVisit = json ? (JSON.parse(json) as Visit) : null;
+  lastVisit: Visit | null,
+): Promise<{ visit: Visit; changes: VisitChanges }> {
+  const { db, today } = context;
 
   const [ledger] = await db
     .select({ lastSequence: max(ledgerEntries.sequence) })
@@ -63,11 +68,22 @@ export async function recordMemberVisit(
     lastSequence: ledger?.lastSequence ?? 0,
     streakDayCount: streak?.current ?? 0,
   };
-  await services.keyValueStorage.setItem(storageKey, JSON.stringify(visit));
-
-  return {
+  const changes = {
     isFirstVisitToday: lastVisit?.lastRolloverDay !== today,
     earnedMin: await sumEarnedMin(context, profileId, lastVisit),
     previousStreakDayCount: lastVisit?.streakDayCount ?? visit.streakDayCount,
   };
+  return { visit, changes };
+}
+
+/** Stores the current visit of `profileId` and returns the changes since the previous one. */
+export async function recordMemberVisit(
+  { services: { keyValueStorage }, runQuery }: Core,
+  profileId: string,
+): Promise<VisitChanges> {
+  const storageKey = getStorageKey(profileId);
+  const lastVisit = await readStoredJson<Visit>(keyValueStorage, storageKey, VISIT_VALIDATORS);
+  const { visit, changes } = await runQuery(getChangesSinceVisit, profileId, lastVisit);
+  await keyValueStorage.setItem(storageKey, JSON.stringify(visit));
+  return changes;
 }

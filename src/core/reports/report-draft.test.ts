@@ -17,6 +17,7 @@ let services: TestServices;
 
 beforeEach(async () => {
   services = createTestServices();
+  services.photos.pickStatus = 'cancelled';
   await pickReportPhoto(services, 'camera', DRAFT);
 });
 
@@ -44,4 +45,14 @@ it('refuses with photoSaveFailed when the picker fails', async () => {
   const refusal = await catchRefusal(pickReportPhoto(services, 'gallery', DRAFT));
 
   expect(refusal).toEqual({ code: 'photoSaveFailed' });
+});
+
+it('recovers the photo that was picked before a restart', async () => {
+  jest
+    .spyOn(services.photos, 'pickPhoto')
+    .mockResolvedValue({ status: 'saved', fileName: 'picked.jpg' });
+
+  await pickReportPhoto(services, 'camera', DRAFT);
+
+  expect(await recoverReportDraft(services)).toEqual({ ...DRAFT, photoUri: 'picked.jpg' });
 });

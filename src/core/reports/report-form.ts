@@ -16,6 +16,8 @@ export interface ReportFormData {
   /** The report that a parent asked for again, when this is a resubmission. */
   retryReport: Report | null;
   defaultValues: NewReport;
+  /** True when `defaultValues` is unsent input that a restart interrupted. */
+  isDraft: boolean;
 }
 
 /** Returns what the report form starts with, or `null` when there is nothing to send. */
@@ -30,12 +32,13 @@ export async function getReportFormData(
   }
 
   const draft = await loadReportDraft(context.services);
-  const details = draft?.id === identity.id ? draft : storedReport;
+  const isDraft = draft?.id === identity.id;
+  const details = isDraft ? draft : storedReport;
   const defaultValues = {
     ...identity,
     quantity: details?.quantity ?? 1,
     note: details?.note ?? '',
     photoUri: details?.photoUri ?? null,
   };
-  return { task, retryReport: storedReport, defaultValues };
+  return { task, retryReport: storedReport, defaultValues, isDraft };
 }

@@ -205,6 +205,16 @@ describe('a report draft', () => {
     expect(await listBackPaths(app)).toEqual(['/']);
   });
 
+  it('asks before it is discarded after a restart', async () => {
+    const { services } = await openReportWithNote();
+    await press('Take a photo');
+    await restartApp(services);
+
+    await press('Close');
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
   it('is deleted with its photo once the member leaves the form', async () => {
     const { services } = await openReportWithNote();
     await press('Take a photo');

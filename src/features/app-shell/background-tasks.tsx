@@ -2,8 +2,11 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import type { Core } from '@/core/core';
+import { eraseDeviceData } from '@/core/family/erase';
+import { findFamily } from '@/core/family/family-queries';
 import { recoverReportDraft } from '@/core/reports/report-draft';
 import { cleanUpFiles } from '@/core/storage/clean-up';
+import { getReportHref } from '@/features/common/report-href';
 import { useAppStatus } from '@/state/app-status';
 import { useCore } from '@/state/core';
 import { runDetached } from '@/state/run-detached';
@@ -14,17 +17,19 @@ import { useTimeSync } from '@/state/use-time-sync';
 import { useNotificationTaps } from './use-notification-taps';
 
 async function reopenDraftAndCleanUp(core: Core): Promise<void> {
+  // An erase that was interrupted after the database leaves the draft and the notifications.
+  if (!(await core.runQuery(findFamily))) {
+    return eraseDeviceData(core.services);
+  }
   const draft = await recoverReportDraft(core.services);
   if (draft) {
-    router.push(`/member/${draft.profileId}/report?taskId=${draft.taskId}&reportId=${draft.id}`, {
-      withAnchor: true,
-    });
+    const { profileId, taskId, id: reportId } = draft;
+    router.push(getReportHref({ profileId, taskId, reportId }), { withAnchor: true });
   }
   // The clean-up comes second, because the recovered photo is an orphan until it is in the draft.
   await cleanUpFiles(core);
 }
 
-/** The work that starts after the first screen and belongs to none. */
 export function BackgroundTasks(): null {
   const core = useCore();
   const familyId = useAppStatus().family?.id;

@@ -1,6 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import type { PinColumns } from '@/core/pin/hash-credentials';
+import { readStoredPin } from '@/core/pin/stored-pin';
 import { getRefusal } from '@/core/refusal';
 import { reportCrash } from '@/core/telemetry/crash-report';
 import { describeError } from '@/features/common/error-messages';
@@ -15,7 +17,7 @@ import { StartOverScreen } from './start-over-screen';
 const OPEN_FAILED_MESSAGE =
   'Nothing has been deleted. Check that the device has free space, or restart it, then try again.';
 
-/** Shown when the database cannot be opened. The data is erased only on a typed confirmation. */
+/** Shown when the database cannot be opened. Erasing needs the PIN whenever it is readable. */
 export function RecoveryScreen({
   error,
   onRetry,
@@ -24,7 +26,7 @@ export function RecoveryScreen({
   onRetry: () => void;
 }): ReactElement {
   const services = useServices();
-  const [isStartingOver, setIsStartingOver] = useState(false);
+  const [startOver, setStartOver] = useState<{ storedPin: PinColumns | null }>();
   const needsUpdate = getRefusal(error)?.code === 'databaseTooNew';
   useEffect(() => reportCrash(services, error), [services, error]);
 
@@ -32,8 +34,12 @@ export function RecoveryScreen({
     <AppTheme>
       <KeyboardProvider preload={false}>
         <FeedbackProvider>
-          {isStartingOver ? (
-            <StartOverScreen onErased={onRetry} onCancel={() => setIsStartingOver(false)} />
+          {startOver ? (
+            <StartOverScreen
+              storedPin={startOver.storedPin}
+              onErased={onRetry}
+              onCancel={() => setStartOver(undefined)}
+            />
           ) : (
             <MessageScreen
               illustration="error"
@@ -46,7 +52,9 @@ export function RecoveryScreen({
                   label="It still doesn’t open"
                   variant="plain"
                   size="small"
-                  onPress={() => setIsStartingOver(true)}
+                  onPress={() =>
+                    void readStoredPin(services).then((storedPin) => setStartOver({ storedPin }))
+                  }
                 />
               )}
             </MessageScreen>

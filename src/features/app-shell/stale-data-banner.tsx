@@ -1,18 +1,22 @@
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { checkpointTimers } from '@/core/timer/checkpoint-timers';
+import { useAppStatus } from '@/state/app-status';
+import { useCore } from '@/state/core';
 import { useProfileSummaries } from '@/state/profiles';
-import { refreshQueries } from '@/state/runtime';
+import { runDetached } from '@/state/run-detached';
 import { Banner } from '@/ui/components/banner';
 import { CONTENT_STYLE, useBottomInset } from '@/ui/layout/dimensions';
 
-/** The screens keep their cached balances when a refresh fails, so the failure is shown here. */
+/** The screens keep their earlier balances when a refresh or a rollover fails, which is shown here. */
 export function StaleDataBanner(): ReactElement | null {
-  const queryClient = useQueryClient();
-  const { isError } = useProfileSummaries();
+  const { services, runCommand } = useCore();
+  const { today } = useAppStatus();
+  const { data: summaries = [], isError, isFetching } = useProfileSummaries();
   const paddingBottom = useBottomInset();
-  if (!isError) {
+  const isRolloverOverdue = !isFetching && summaries.some(({ balance }) => balance.day < today);
+  if (!isError && !isRolloverOverdue) {
     return null;
   }
 
@@ -21,7 +25,10 @@ export function StaleDataBanner(): ReactElement | null {
       <Banner
         tone="error"
         message="The minutes shown may be out of date."
-        action={{ label: 'Refresh', onPress: () => refreshQueries(queryClient) }}
+        action={{
+          label: 'Refresh',
+          onPress: () => runDetached(services, runCommand(checkpointTimers)),
+        }}
       />
     </View>
   );

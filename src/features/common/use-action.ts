@@ -60,3 +60,22 @@ export function useAction<Args extends unknown[]>(
 
   return { run, isPending };
 }
+
+export interface InlineAction<Args extends unknown[] = []> extends Action<Args> {
+  errorMessage: string | undefined;
+}
+
+/** A `useAction` that holds its failure in `errorMessage` until the next run, with no toast. */
+export function useInlineAction<Args extends unknown[]>(
+  task: (...args: Args) => Promise<unknown>,
+): InlineAction<Args> {
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const action = useAction(
+    (...args: Args) => {
+      setErrorMessage(undefined);
+      return task(...args);
+    },
+    { onError: setErrorMessage },
+  );
+  return { ...action, errorMessage };
+}

@@ -8,6 +8,7 @@ import { type ReactElement, useState } from 'react';
 import { formatList, joinCaption } from '@/core/format/phrases';
 import type { TaskProgress } from '@/core/reports/member-tasks';
 import { getFullValueMin, type Report } from '@/core/reports/report';
+import { getReportHref } from '@/features/common/report-href';
 import { WithdrawSheet } from '@/features/common/withdraw-sheet';
 import { useAppStatus, useDateFormatter } from '@/state/app-status';
 import { useUsableProfiles } from '@/state/profiles';
@@ -33,7 +34,11 @@ export function OpenReportRow({ report }: { report: Report }): ReactElement {
         trailing={<ActionLabel label="Try again" icon={ArrowCounterClockwiseIcon} />}
         onPress={() =>
           router.navigate(
-            `/member/${report.profileId}/report?taskId=${report.taskId}&reportId=${report.id}`,
+            getReportHref({
+              profileId: report.profileId,
+              taskId: report.taskId,
+              reportId: report.id,
+            }),
           )
         }
       />
@@ -88,7 +93,7 @@ export function AvailableTaskRow({ progress }: { progress: TaskProgress }): Reac
         countedReports.length > 0 && `${task.dailyLimit - countedReports.length} more today`,
       )}
       trailing={<ActionLabel label="I did it" />}
-      onPress={() => router.navigate(`/member/${profileId}/report?taskId=${task.id}`)}
+      onPress={() => router.navigate(getReportHref({ profileId, taskId: task.id }))}
     />
   );
 }

@@ -19,7 +19,7 @@ function EarnedMinutes({ earnedMin }: { earnedMin: number }): ReactElement {
 
 /** Celebrates the minutes that were approved since the member's last visit. */
 export function useVisitChanges(): VisitChanges | null {
-  const { services, runQuery } = useCore();
+  const core = useCore();
   const { today } = useAppStatus();
   const { profile, streak } = useMember();
   const { showCelebration } = useFeedback();
@@ -50,12 +50,12 @@ export function useVisitChanges(): VisitChanges | null {
 
   useEffect(() => {
     runDetached(
-      services,
-      runQuery(recordMemberVisit, profile.id).then((loadedChanges) =>
+      core.services,
+      recordMemberVisit(core, profile.id).then((loadedChanges) =>
         handleVisitChanges(loadedChanges),
       ),
     );
-  }, [services, runQuery, profile.id, today]);
+  }, [core, profile.id, today]);
 
   return visitChanges;
 }

@@ -1,18 +1,15 @@
 import { router } from 'expo-router';
 import { TrayArrowDownIcon } from 'phosphor-react-native/src/icons/TrayArrowDown';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { ERASE_CONFIRMATION, eraseAllData, isEraseConfirmed } from '@/core/family/erase';
-import { useAction } from '@/features/common/use-action';
+import { eraseAllData } from '@/core/family/erase';
+import { EraseConfirmationPage } from '@/features/common/erase-confirmation-page';
 import { useCore } from '@/state/core';
 import { useParentMode } from '@/state/parent-mode';
 import { Banner } from '@/ui/components/banner';
-import { Button } from '@/ui/components/button';
 import { IconTile } from '@/ui/components/icon-tile';
 import { PromoRow } from '@/ui/components/promo-row';
 import { Text } from '@/ui/components/text';
-import { TextField } from '@/ui/forms/text-field';
-import { PageScreen } from '@/ui/layout/page-screen';
 import { playHaptic } from '@/ui/motion/haptics';
 
 import { PinGuard } from './pin-guard';
@@ -22,26 +19,15 @@ const TITLE = 'Erase all data';
 function EraseConfirmation({ pin }: { pin: string }): ReactElement {
   const core = useCore();
   const { lock } = useParentMode();
-  const [confirmation, setConfirmation] = useState('');
-  const eraseAction = useAction(async () => {
+
+  async function eraseFamily(confirmation: string): Promise<void> {
     await eraseAllData(core, { pin, confirmation });
     playHaptic('success');
     lock();
-  });
+  }
 
   return (
-    <PageScreen
-      title={TITLE}
-      footer={
-        <Button
-          label="Erase everything"
-          variant="danger"
-          disabled={!isEraseConfirmed(confirmation)}
-          isBusy={eraseAction.isPending}
-          onPress={eraseAction.run}
-        />
-      }
-    >
+    <EraseConfirmationPage title={TITLE} buttonLabel="Erase everything" onErase={eraseFamily}>
       <Banner
         tone="error"
         title="This can’t be undone"
@@ -56,14 +42,7 @@ function EraseConfirmation({ pin }: { pin: string }): ReactElement {
       <Text color="textSecondary">
         Erasing doesn’t cancel a subscription. If you have one, cancel it in your store account.
       </Text>
-      <TextField
-        label={`Type ${ERASE_CONFIRMATION} to confirm`}
-        value={confirmation}
-        onChangeText={setConfirmation}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-    </PageScreen>
+    </EraseConfirmationPage>
   );
 }
 
