@@ -2,8 +2,11 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const appConfig = require('../metro.config');
+
 const config = getDefaultConfig(__dirname);
 
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 config.watchFolders = [path.resolve(__dirname, '..')];
 // In the browser preview, expo-sqlite loads SQLite as WebAssembly.
 config.resolver.assetExts.push('wasm');
