@@ -105,6 +105,14 @@ it('reports a scheduling failure and keeps the timer running', async () => {
   expect((await family.getSummary()).timerSession).toMatchObject({ state: 'running' });
 });
 
+it('stops without a refusal and reports the error when cancelling fails', async () => {
+  await startSession(10);
+  jest.spyOn(notifications, 'cancel').mockRejectedValue(new Error('Cancelling failed'));
+
+  expect(await catchRefusal(family.runCommand(stopTimer, family.profileId))).toBeNull();
+  expect(family.services.telemetry.crashes).toHaveLength(1);
+});
+
 describe('rescheduleTimerNotifications', () => {
   it('restores a notification that the system dropped', async () => {
     await startSession(10);

@@ -3,6 +3,7 @@ import { type Family, requireFamily } from '@/core/family/family-queries';
 import { listProfiles } from '@/core/profiles/profile-queries';
 import { refuseOnFailure, requireFound } from '@/core/refusal';
 import type { LocalNotification, NotificationService } from '@/core/services/notifications';
+import { reportCrash } from '@/core/telemetry/crash-report';
 import { MS_PER_MIN, SEC_PER_MIN } from '@/core/time/duration';
 
 import { listCurrentSessions } from './timer-queries';
@@ -71,11 +72,17 @@ export async function syncTimerNotifications(
     (await listProfiles(context)).find(({ id }) => id === session.profileId),
   );
   const notifications = buildNotifications(session, profile.name, await requireFamily(context));
-  context.afterCommit(() =>
-    refuseOnFailure(replaceNotifications(context.services.notifications, session, notifications), {
-      code: 'notificationFailed',
-    }),
-  );
+  context.afterCommit(() => {
+    const replacement = replaceNotifications(
+      context.services.notifications,
+      session,
+      notifications,
+    );
+    // `notificationFailed` tells the member to watch the timer, which applies only while it runs.
+    return session.state === 'running'
+      ? refuseOnFailure(replacement, { code: 'notificationFailed' })
+      : replacement.catch((error: unknown) => reportCrash(context.services, error));
+  });
 }
 
 /** Schedules the notifications again, because a clock change or a reboot can shift or drop them. */

@@ -5,8 +5,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatCountdown } from '@/core/format/quantities';
+import { dismissEndedTimer } from '@/core/timer/timer-commands';
 import { isActiveSession, type TimerSession } from '@/core/timer/timer-session';
 import { describeStreak, getMascotStage } from '@/features/common/streak-display';
+import { useAction } from '@/features/common/use-action';
+import { useCore } from '@/state/core';
 import { useMember } from '@/state/profiles';
 import { useRemainingSec } from '@/state/timer';
 import { Button } from '@/ui/components/button';
@@ -34,8 +37,16 @@ function ActiveTimerButton({
 }
 
 function TimerAction(): ReactElement {
+  const { runCommand } = useCore();
   const { profile, balance, timerSession } = useMember();
   const openTimer = (): void => router.navigate(`/member/${profile.id}/timer`);
+  const startAction = useAction(async () => {
+    // The timer screen would show the ended session instead of Start.
+    if (timerSession?.state === 'ended') {
+      await runCommand(dismissEndedTimer, profile.id);
+    }
+    openTimer();
+  });
 
   if (timerSession && isActiveSession(timerSession)) {
     return <ActiveTimerButton session={timerSession} onPress={openTimer} />;
@@ -55,7 +66,7 @@ function TimerAction(): ReactElement {
       icon={PlayIcon}
       iconWeight="fill"
       variant="accent"
-      onPress={openTimer}
+      onPress={startAction.run}
     />
   );
 }

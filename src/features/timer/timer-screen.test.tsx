@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type React from 'react';
 
-import { press } from '@test/interactions';
+import { startTimer } from '@/core/timer/timer-commands';
+import { motion } from '@/ui/theme/tokens';
+import { flushUpdates, press } from '@test/interactions';
 import { renderMemberHome, restartApp, waitInBackground, waitInForeground } from '@test/render-app';
 import { createTestFamily } from '@test/test-family';
 import { createTestServices } from '@test/test-services';
@@ -35,6 +37,30 @@ describe('Timer', () => {
     await press('Start');
 
     expect(screen.getByRole('timer')).toHaveTextContent('10:00');
+  });
+
+  it('starts in 2 taps after an earlier timer has ended', async () => {
+    const family = await createTestFamily();
+    await family.addMinutes({ todayMin: 15 });
+    await family.runCommand(startTimer, family.profileId, 5);
+    await family.advanceTime({ minutes: 6 });
+    await renderMemberHome(family);
+
+    await press('Start timer');
+    await press('Start');
+
+    expect(screen.getByRole('timer')).toHaveTextContent('10:00');
+  });
+
+  it('ignores the second tap of a double tap on Stop', async () => {
+    await openTimer();
+    await press('Start');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Stop' }));
+    await flushUpdates(motion.enterMs / 2);
+    await press('Start');
+
+    expect(screen.queryByRole('timer')).toBeNull();
   });
 
   it('keeps counting while the app is closed', async () => {

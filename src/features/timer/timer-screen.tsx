@@ -12,6 +12,7 @@ import { SummaryGradient } from '@/ui/components/summary-card';
 import { Text } from '@/ui/components/text';
 import { CONTENT_STYLE, useTabBarClearance } from '@/ui/layout/dimensions';
 import { Row } from '@/ui/layout/stacks';
+import { DoubleTapGuard } from '@/ui/motion/double-tap-guard';
 import { LightStatusBar } from '@/ui/navigation/light-status-bar';
 import { spacing } from '@/ui/theme/tokens';
 
@@ -49,7 +50,7 @@ function TimerContent(): ReactElement {
 
 export function TimerScreen(): ReactElement {
   const { timerEndAlert } = useFamily();
-  const { profile } = useMember();
+  const { profile, timerSession } = useMember();
   const { top } = useSafeAreaInsets();
   const paddingBottom = useTabBarClearance();
 
@@ -69,7 +70,9 @@ export function TimerScreen(): ReactElement {
           </Text>
         </Row>
         {timerEndAlert && <AlertBanner />}
-        <TimerContent />
+        <DoubleTapGuard key={timerSession?.id ?? 'none'} style={styles.timer}>
+          <TimerContent />
+        </DoubleTapGuard>
       </KeyboardAwareScrollView>
     </SummaryGradient>
   );
@@ -77,5 +80,6 @@ export function TimerScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  timer: { flexGrow: 1, gap: spacing.md },
   content: { ...CONTENT_STYLE, flexGrow: 1, gap: spacing.md, paddingTop: spacing.md },
 });
