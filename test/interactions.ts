@@ -47,3 +47,10 @@ export async function pressAndroidBack() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
   await flushUpdates();
 }
+
+/** Reads the bottom sheet's props, because its native gestures do not run in Jest. */
+export function canGestureCloseSheet() {
+  return [{ enablePanDownToClose: true }, { pressBehavior: 'close' }].some(
+    (props) => screen.UNSAFE_queryAllByProps(props).length > 0,
+  );
+}

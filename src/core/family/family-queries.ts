@@ -18,7 +18,6 @@ export const secretColumns = { pinHash, pinSalt, recoveryHash, recoverySalt };
 /** The family space without its hashes and salts, which only the PIN check reads. */
 export type Family = Omit<typeof familySpaces.$inferSelect, keyof typeof secretColumns>;
 
-/** What every screen depends on. */
 export interface AppStatus {
   /** `null` before onboarding. */
   family: Family | null;

@@ -1,5 +1,6 @@
 import type { Context } from '@/core/context';
 import type { Refusal } from '@/core/refusal';
+import { calculateCarryOver } from '@/core/rollover/calculate-rollover';
 import { getTodayRules } from '@/core/rules/rule-config';
 import { calculateFitMin, type DayRules } from '@/core/rules/rule-set';
 
@@ -55,4 +56,13 @@ export function findTransferRefusal(
     }
   }
   return minutes > fitMin ? { code: 'exceedsMaxAvailable', fitMin } : null;
+}
+
+/** Returns how many of the minutes that `change` adds to today would expire at midnight. */
+export function calculateExpiringMin(
+  { balance, rules }: TransferLimits,
+  change: BalanceChange,
+): number {
+  const { expiredMin } = calculateCarryOver(balance.todayMin + change.minutes, rules);
+  return change.target === 'today' ? Math.min(change.minutes, expiredMin) : 0;
 }

@@ -65,7 +65,10 @@ export function createParentLock(
     },
     // Timers are suspended in the background, so the deadline is checked against the clock.
     handleForeground() {
-      const idleMs = clock.getTime() - (lastInputAt ?? Infinity);
+      if (lastInputAt === null) {
+        return;
+      }
+      const idleMs = clock.getTime() - lastInputAt;
       if (idleMs < 0 || idleMs >= IDLE_TIMEOUT_MS) {
         lock();
       }

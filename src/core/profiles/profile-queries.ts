@@ -29,7 +29,7 @@ export async function requireUsableProfile(context: Context, profileId: string):
   return profile;
 }
 
-/** Stands in for a foreign key on `assignedProfileIds`, which is a JSON column. */
+/** Refuses with `notFound` for an unknown id; the JSON column `assignedProfileIds` has no foreign key. */
 export async function requireProfiles(context: Context, profileIds: string[]): Promise<void> {
   const allProfiles = await listProfiles(context);
   for (const profileId of profileIds) {

@@ -57,7 +57,7 @@ export async function recoverReportDraft(services: Services): Promise<NewReport 
   if (!storedDraft) {
     return null;
   }
-  // The typed note is worth keeping even when the photo cannot be saved.
+  // A `recoverPendingPhoto` failure must not discard `storedDraft.note`.
   const fileName = await services.photos.recoverPendingPhoto().catch(() => null);
   const draft = { ...storedDraft, photoUri: fileName ?? storedDraft.photoUri };
   await saveReportDraft(services, draft);

@@ -13,7 +13,6 @@ export const COMMENT_MAX_LENGTH = 200;
 
 export const photoFileNameSchema = z.string().regex(/^[\w-]{1,64}\.jpg$/);
 
-/** What a member fills in. */
 export const reportDetailsSchema = z.object({
   quantity: createWholeNumberSchema(QUANTITY_RANGE),
   note: createTextSchema(NOTE_MAX_LENGTH),

@@ -21,7 +21,7 @@ export type DayRules = Pick<
   'allowanceMin' | 'maxAvailableMin' | 'carryMode' | 'carryCapMin'
 >;
 
-/** Nothing is granted or expires until a parent says so. */
+/** With `allowanceMin` 0 and `carryMode` `all`, a rollover grants and expires nothing. */
 export const INITIAL_RULES: DayRules = {
   allowanceMin: 0,
   maxAvailableMin: 120,

@@ -19,7 +19,7 @@ export function AppFrame(): ReactElement {
   const { recordInput } = useParentMode();
   const isFirstScreenRendered = useDeferredValue(true, false);
 
-  /** Sees every touch, in sheets too, without taking it. */
+  /** Records input and returns `false`, so that the responder does not change. */
   function observeTouch(): boolean {
     recordInput();
     return false;

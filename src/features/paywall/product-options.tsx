@@ -10,6 +10,7 @@ import { Banner } from '@/ui/components/banner';
 import { Tag } from '@/ui/components/tag';
 import { Text } from '@/ui/components/text';
 import { ChoiceMark } from '@/ui/forms/choice-row';
+import { Illustration } from '@/ui/illustrations/illustration';
 import { Column, Row } from '@/ui/layout/stacks';
 import { Touchable } from '@/ui/motion/touchable';
 import { createStyles } from '@/ui/theme/theme';
@@ -79,11 +80,16 @@ export function ProductOptions({
   }
   if (query.isError) {
     return (
-      <Banner
-        tone="error"
-        title={describeError(query.error)}
-        message="Prices need a connection. Everything else works offline."
-      />
+      <Row gap="xs">
+        <Illustration name="offline" size={72} />
+        <Column fill>
+          <Banner
+            tone="error"
+            title={describeError(query.error)}
+            message="Prices need a connection. Everything else works offline."
+          />
+        </Column>
+      </Row>
     );
   }
   const savingPercent = calculateYearlySavingPercent(query.data);

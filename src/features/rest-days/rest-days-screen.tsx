@@ -15,8 +15,9 @@ import { useUsableProfiles } from '@/state/profiles';
 import { useRestDays } from '@/state/streaks';
 import { Button } from '@/ui/components/button';
 import { Text } from '@/ui/components/text';
+import { Illustration } from '@/ui/illustrations/illustration';
 import { PageScreen } from '@/ui/layout/page-screen';
-import { Row } from '@/ui/layout/stacks';
+import { Column, Row } from '@/ui/layout/stacks';
 import { useFeedback } from '@/ui/overlays/feedback';
 
 import { RestDayPicker } from './rest-day-picker';
@@ -96,7 +97,12 @@ function RestDaysEditor({ selectableRange, restDays }: RestDaysEditorProps): Rea
 
   return (
     <PageScreen title="Rest days" footer={footer}>
-      <Text color="textSecondary">Unwell or away? A rest day keeps a streak going.</Text>
+      <Row gap="sm">
+        <Illustration name="restDay" size={56} />
+        <Column fill>
+          <Text color="textSecondary">Unwell or away? A rest day keeps a streak going.</Text>
+        </Column>
+      </Row>
       <ProfileChips
         label="Who is resting?"
         role="radio"

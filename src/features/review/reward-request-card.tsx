@@ -1,6 +1,7 @@
 import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
 import type { ReactElement } from 'react';
 
+import type { Command } from '@/core/core';
 import type { PendingRewardRequest } from '@/core/reports/review-queue';
 import { declineReward, giveReward, undoRewardDecision } from '@/core/rewards/reward-requests';
 import { useAction } from '@/features/common/use-action';
@@ -18,10 +19,12 @@ import { CardHeader } from './card-header';
 export function RewardRequestCard({ request }: { request: PendingRewardRequest }): ReactElement {
   const { runCommand } = useCore();
   const showUndoToast = useUndoToast();
-  const decideAction = useAction(async (decide: typeof giveReward, message: string) => {
-    await runCommand(decide, request.id);
-    showUndoToast(message, () => runCommand(undoRewardDecision, request.id));
-  });
+  const decideAction = useAction(
+    async (decide: Command<[requestId: string], void>, message: string) => {
+      await runCommand(decide, request.id);
+      showUndoToast(message, () => runCommand(undoRewardDecision, request.id));
+    },
+  );
 
   return (
     <Card>

@@ -11,7 +11,8 @@ export function describeWeekdays(weekdays: Weekday[], { formatWeekday }: DateFor
   const week = listWeekdays(MONDAY);
   const orderedWeekdays = week.filter((weekday) => weekdays.includes(weekday));
   const names = orderedWeekdays.map((weekday) => formatWeekday(weekday, 'short'));
-  const areConsecutive = week.join('').includes(orderedWeekdays.join(''));
+  const indexes = orderedWeekdays.map((weekday) => week.indexOf(weekday));
+  const areConsecutive = Math.max(...indexes) - Math.min(...indexes) + 1 === indexes.length;
   return areConsecutive && names.length > 2 ? `${names[0]} to ${names.at(-1)}` : names.join(', ');
 }
 

@@ -33,23 +33,17 @@ function SwitchMark({ isOn }: { isOn: boolean }): ReactElement {
 export interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'caption' | 'leading'> {
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 /** The whole row is the switch, for touch and for screen readers. */
-export function SwitchRow({
-  value,
-  onChange,
-  disabled,
-  ...rowProps
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   return (
     <Touchable
       role="switch"
       aria-label={rowProps.title}
       aria-checked={value}
       accessibilityHint={rowProps.caption}
-      disabled={disabled}
+
       onPress={() => onChange(!value)}
     >
       <ListRow {...rowProps} accessory={<SwitchMark isOn={value} />} />

@@ -4,9 +4,9 @@ import { check, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-cor
 import type { Bucket, LedgerEntryType } from '@/core/ledger/ledger-entry';
 import type { IconName } from '@/core/pictures';
 
-import { profiles } from './family';
+import { profiles } from './';
 
-/** Append-only. `writeLedger` is the only writer. */
+/** Only `writeLedger` appends. A restore replaces every row. */
 export const ledgerEntries = sqliteTable(
   'LedgerEntry',
   {

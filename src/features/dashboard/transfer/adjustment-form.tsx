@@ -8,7 +8,6 @@ import {
   type AdjustmentInput,
   adjustmentSchema,
   REASON_MAX_LENGTH,
-  TRANSFER_MIN_RANGE,
 } from '@/core/ledger/transfer-schema';
 import { adjustMinutes, undoTransfer } from '@/core/ledger/transfers';
 import { createResolver } from '@/features/common/form-resolver';
@@ -19,10 +18,10 @@ import { useUuid } from '@/state/services';
 import { Button } from '@/ui/components/button';
 import { Chip } from '@/ui/forms/chip';
 import { FormTextField } from '@/ui/forms/form-fields';
-import { Stepper } from '@/ui/forms/stepper';
 import { Column, Row } from '@/ui/layout/stacks';
 
 import { ChangeNotice, findChangeError } from './change-notice';
+import { MinutesStepper } from './minutes-stepper';
 
 const DIRECTIONS = {
   add: { verb: 'Add', pastVerb: 'Added', preposition: 'to' },
@@ -66,15 +65,7 @@ export function AdjustmentForm({
 
   return (
     <>
-      <Stepper
-        label="Minutes"
-        variant="large"
-        unit="min"
-        value={minutes}
-        onChange={setMinutes}
-        range={TRANSFER_MIN_RANGE}
-        step={5}
-      />
+      <MinutesStepper value={minutes} onChange={setMinutes} />
       <Column gap="xs">
         <Row gap="xs">
           {adjustmentSchema.shape.direction.options.map((value) => (

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import {
   type BalanceChange,
+  calculateExpiringMin,
   findTransferRefusal,
   type TransferLimits,
 } from '@/core/ledger/transfer-limits';
 import { transferSchema } from '@/core/ledger/transfer-schema';
-import { calculateCarryOver } from '@/core/rollover/calculate-rollover';
 import { findInputError } from '@/core/validation';
 import { describeRefusal } from '@/features/common/error-messages';
 import { Banner } from '@/ui/components/banner';
@@ -29,12 +29,6 @@ export function findChangeError(limits: TransferLimits, change: BalanceChange): 
       possibleMin: refusal.code === 'exceedsMaxAvailable' ? refusal.fitMin : refusal.availableMin,
     }
   );
-}
-
-/** Returns how many of the minutes that `change` adds to today would expire at midnight. */
-function calculateExpiringMin({ balance, rules }: TransferLimits, change: BalanceChange): number {
-  const { expiredMin } = calculateCarryOver(balance.todayMin + change.minutes, rules);
-  return change.target === 'today' ? Math.min(change.minutes, expiredMin) : 0;
 }
 
 interface ChangeNoticeProps {

@@ -4,7 +4,6 @@ import { type ReactElement, useState } from 'react';
 import { BUCKET_LABELS } from '@/core/format/bucket-labels';
 import { type Bucket, TRANSFER_BUCKETS } from '@/core/ledger/ledger-entry';
 import type { TransferLimits } from '@/core/ledger/transfer-limits';
-import { TRANSFER_MIN_RANGE } from '@/core/ledger/transfer-schema';
 import { transferMinutes, undoTransfer } from '@/core/ledger/transfers';
 import { useAction } from '@/features/common/use-action';
 import { useUndoToast } from '@/features/common/use-undo-toast';
@@ -14,13 +13,13 @@ import { Button } from '@/ui/components/button';
 import { Card } from '@/ui/components/card';
 import { Stat } from '@/ui/components/stat';
 import { Text } from '@/ui/components/text';
-import { Stepper } from '@/ui/forms/stepper';
 import { Row } from '@/ui/layout/stacks';
 import { Touchable } from '@/ui/motion/touchable';
 import { useTheme } from '@/ui/theme/theme';
 import { sizes, spacing } from '@/ui/theme/tokens';
 
 import { ChangeNotice, findChangeError } from './change-notice';
+import { MinutesStepper } from './minutes-stepper';
 
 const DEFAULT_TRANSFER_MIN = 15;
 const REVERSE_TYPES = { toToday: 'toBank', toReserve: 'reserveRefund' } as const;
@@ -94,15 +93,7 @@ export function TransferForm({ forwardType, limits, onDone }: TransferFormProps)
 
   return (
     <>
-      <Stepper
-        label="Minutes"
-        variant="large"
-        unit="min"
-        value={minutes}
-        onChange={setMinutes}
-        range={TRANSFER_MIN_RANGE}
-        step={5}
-      />
+      <MinutesStepper value={minutes} onChange={setMinutes} />
       <Card style={{ paddingHorizontal: spacing.xs, paddingVertical: spacing.sm }}>
         <Row>
           <BucketStat bucket={source} limits={limits} />
