@@ -145,6 +145,7 @@ CREATE TABLE `Report` (
 	`status` text NOT NULL,
 	`awardedMin` integer,
 	`parentComment` text,
+	`retryComment` text,
 	`day` text NOT NULL,
 	`createdAt` integer NOT NULL,
 	`reviewedAt` integer,

@@ -95,6 +95,7 @@ export const REPORT_TABLE = defineTable(
       status: z.enum(REPORT_STATUSES),
       awardedMin: z.number().int().min(0).nullable(),
       parentComment: commentSchema.nullable(),
+      retryComment: commentSchema.nullable(),
       day: daySchema,
       createdAt: instantSchema,
       reviewedAt: instantSchema.nullable(),

@@ -2,7 +2,7 @@ import type { CommandContext } from '@/core/context';
 import { RefusalError } from '@/core/refusal';
 import { addDays, type Day, listDays } from '@/core/time/day';
 
-import { deleteReport, insertReport } from './report-commands';
+import { deleteReport, insertReport, requireAvailableTask } from './report-commands';
 import type { NewReport } from './report-schema';
 import { approveReports, type Award, undoReviews } from './review-commands';
 
@@ -23,7 +23,8 @@ export async function logTask(
   if (!listLoggableDays(context.today).includes(day)) {
     throw new RefusalError({ code: 'dayNotLoggable', pastDayCount: PAST_DAY_COUNT });
   }
-  await insertReport(context, { ...report, note: '', photoUri: null }, day);
+  const task = await requireAvailableTask(context, report);
+  await insertReport(context, { ...report, note: '', photoUri: null }, task, day);
   return approveReports(context, [report.id]);
 }
 

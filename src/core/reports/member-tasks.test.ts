@@ -2,7 +2,7 @@ import { deleteTask } from '@/core/tasks/task-commands';
 import { createTestFamily, type TestFamily } from '@test/test-family';
 
 import { getMemberTasks, isIncomplete } from './member-tasks';
-import { requestRetry } from './review-commands';
+import { approveReportPartially, requestRetry } from './review-commands';
 
 let family: TestFamily;
 let siblingId: string;
@@ -71,3 +71,20 @@ it('keeps a retry from an earlier day, also of a deleted task', async () => {
 
   expect(await getTasks()).toMatchObject({ todayTasks: [], otherReports: [{ id: reportId }] });
 });
+
+it.each([
+  { elapsedDayCount: 1, expectedComments: ['Socks'] },
+  { elapsedDayCount: 2, expectedComments: [] },
+])(
+  'lists the comments $expectedComments $elapsedDayCount days after a late partial approval',
+  async ({ elapsedDayCount, expectedComments }) => {
+    const reportId = await family.addReport(await family.addTask());
+    await family.advanceTime({ days: 1 });
+    await family.runCommand(approveReportPartially, { reportId, awardedMin: 12, comment: 'Socks' });
+
+    await family.advanceTime({ days: elapsedDayCount });
+
+    const { otherReports } = await getTasks();
+    expect(otherReports.map(({ parentComment }) => parentComment)).toEqual(expectedComments);
+  },
+);

@@ -1,10 +1,10 @@
 import type { Context } from '@/core/context';
 import { isAvailableTo, isScheduledOn, type Task } from '@/core/tasks/task';
 import { listTasks } from '@/core/tasks/task-queries';
-import type { Day } from '@/core/time/day';
+import { addDays, type Day } from '@/core/time/day';
 
 import { type Report, selectCountedReports } from './report';
-import { listDayReports, listOpenReports } from './report-queries';
+import { listDayReports, listOpenReports, listPartialReports } from './report-queries';
 
 /** `claimed` means that other members used up a shared task's limit. */
 export type TaskStatus = 'available' | 'retry' | 'pending' | 'reviewed' | 'claimed';
@@ -21,7 +21,10 @@ export interface TaskProgress {
 
 export interface MemberTasks {
   todayTasks: TaskProgress[];
-  /** Pending and retry reports from earlier days, or of tasks that are no longer on today's list. */
+  /**
+   * The reports outside `todayTasks` that are open, or that were partly approved since yesterday and
+   * so have an outcome that the member may not have seen.
+   */
   otherReports: Report[];
 }
 
@@ -71,10 +74,11 @@ export async function getMemberTasks(context: Context, profileId: string): Promi
   const todayTasks = allTasks.filter(({ task }) => isScheduledOn(task, context.today));
   const listedIds = new Set(todayTasks.flatMap(({ ownReports }) => ownReports.map(({ id }) => id)));
   const openReports = await listOpenReports(context, ['pending', 'retry']);
+  const partialReports = await listPartialReports(context, addDays(context.today, -1));
 
   return {
     todayTasks,
-    otherReports: openReports.filter(
+    otherReports: [...openReports, ...partialReports].filter(
       (report) => report.profileId === profileId && !listedIds.has(report.id),
     ),
   };

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import type { CommandContext } from '@/core/context';
+import type { CommandContext, Context } from '@/core/context';
 import { reports } from '@/core/database/schema';
 import { requireUsableProfile } from '@/core/profiles/profile-queries';
 import { RefusalError } from '@/core/refusal';
@@ -31,20 +31,28 @@ function buildDetailColumns(
   };
 }
 
-/** Inserts a pending report for `day` and returns its task. */
+export async function requireAvailableTask(
+  context: Context,
+  { taskId, profileId }: Pick<NewReport, 'taskId' | 'profileId'>,
+): Promise<Task> {
+  await requireUsableProfile(context, profileId);
+  const task = (await listTasks(context)).find(({ id }) => id === taskId);
+  if (!task || !isAvailableTo(task, profileId)) {
+    throw new RefusalError({ code: 'taskUnavailable' });
+  }
+  return task;
+}
+
+/** Inserts a pending report of `task` for `day`. */
 export async function insertReport(
   context: CommandContext,
   input: NewReport,
+  task: Task,
   day: Day,
-): Promise<Task> {
+): Promise<void> {
   const { id, profileId, taskId, ...details } = parseInput(newReportSchema, input);
-  await requireUsableProfile(context, profileId);
   if (await findReport(context, id)) {
     throw new RefusalError({ code: 'alreadyHandled' });
-  }
-  const task = (await listTasks(context)).find((candidate) => candidate.id === taskId);
-  if (!task || !isAvailableTo(task, profileId)) {
-    throw new RefusalError({ code: 'taskUnavailable' });
   }
   await requireBelowDailyLimit(context, { taskId, profileId, day });
 
@@ -61,14 +69,14 @@ export async function insertReport(
     day,
     createdAt: context.now,
   });
-  return task;
 }
 
 export async function submitReport(context: CommandContext, input: NewReport): Promise<void> {
-  const task = await insertReport(context, input, context.today);
+  const task = await requireAvailableTask(context, input);
   if (!isScheduledOn(task, context.today)) {
     throw new RefusalError({ code: 'taskUnavailable' });
   }
+  await insertReport(context, input, task, context.today);
   await refreshStreak(context, input.profileId, context.today);
 }
 
@@ -97,6 +105,7 @@ export async function resubmitReport(
     ...buildDetailColumns(details, report.countable),
     status: 'pending',
     awardedMin: null,
+    retryComment: report.parentComment,
     reviewedAt: null,
   });
   if (report.photoUri !== details.photoUri) {

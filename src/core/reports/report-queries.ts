@@ -1,4 +1,4 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, sql } from 'drizzle-orm';
 
 import type { Context } from '@/core/context';
 import { memoizeQuery } from '@/core/database/memoize-query';
@@ -6,6 +6,7 @@ import { INSERTION_ORDER } from '@/core/database/rows';
 import { reports, tasks } from '@/core/database/schema';
 import { RefusalError, requireFound } from '@/core/refusal';
 import type { Day } from '@/core/time/day';
+import { getDayStart } from '@/core/time/day-start';
 
 import { type Report, type ReportStatus, selectCountedReports } from './report';
 
@@ -49,6 +50,17 @@ export function listOpenReports(
     .from(reports)
     .where(inArray(reports.status, statuses))
     .orderBy(reports.createdAt, INSERTION_ORDER);
+}
+
+/** Lists the `partial` reports that were reviewed on `startDay` or later, oldest first. */
+export function listPartialReports({ db, timeZone }: Context, startDay: Day): Promise<Report[]> {
+  return db
+    .select()
+    .from(reports)
+    .where(
+      and(eq(reports.status, 'partial'), gte(reports.reviewedAt, getDayStart(startDay, timeZone))),
+    )
+    .orderBy(INSERTION_ORDER);
 }
 
 /** Refuses unless the task's daily limit leaves room for one more report on `report.day`. */

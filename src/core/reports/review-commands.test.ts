@@ -5,6 +5,7 @@ import { startTimer } from '@/core/timer/timer-commands';
 import { catchRefusal } from '@test/refusals';
 import { createTestFamily, type TestFamily } from '@test/test-family';
 
+import { resubmitReport } from './report-commands';
 import {
   approveReportPartially,
   approveReports,
@@ -238,4 +239,14 @@ describe('undoReviews on the day after a transfer to today', () => {
 
     expect(await family.getBalance()).toMatchObject({ todayMin: 30, bankMin: 0 });
   });
+});
+
+it('restores the retry comment when the approval of a resubmission is undone', async () => {
+  await family.runCommand(requestRetry, reportId, 'Water too');
+  await family.runCommand(resubmitReport, reportId, { quantity: 1, note: '', photoUri: null });
+  await runApproval();
+
+  await runUndo();
+
+  expect(await family.getReport(reportId)).toMatchObject({ parentComment: 'Water too' });
 });

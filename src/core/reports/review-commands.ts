@@ -131,7 +131,7 @@ export async function undoReviews(context: CommandContext, reportIds: string[]):
     await updateReport(context, report, {
       status: 'pending',
       awardedMin: null,
-      parentComment: null,
+      parentComment: report.retryComment,
       reviewedAt: null,
     });
   }

@@ -1,6 +1,7 @@
 import { archiveProfile } from '@/core/profiles/profile-commands';
 import { createTestFamily, type TestFamily } from '@test/test-family';
 
+import { approveReportPartially } from './review-commands';
 import { countPendingReviews, getReviewQueue } from './review-queue';
 
 let family: TestFamily;
@@ -40,3 +41,19 @@ it('leaves out the items of an archived profile', async () => {
 
   expect(queue).toEqual({ reports: [], rewardRequests: [], readOnlyCount: 0 });
 });
+
+it.each([
+  { awardedMin: 0, elapsedDayCount: 7, expectedCount: 1 },
+  { awardedMin: 0, elapsedDayCount: 8, expectedCount: 0 },
+  { awardedMin: 1, elapsedDayCount: 0, expectedCount: 0 },
+])(
+  'lists $expectedCount unawarded reports $elapsedDayCount days after an award of $awardedMin',
+  async ({ awardedMin, elapsedDayCount, expectedCount }) => {
+    const reportId = await family.addReport(await family.addTask());
+    await family.runCommand(approveReportPartially, { reportId, awardedMin, comment: '' });
+
+    await family.advanceTime({ days: elapsedDayCount });
+
+    expect((await family.runQuery(getReviewQueue)).unawardedReports).toHaveLength(expectedCount);
+  },
+);

@@ -8,6 +8,7 @@ import { type ReactElement, useState } from 'react';
 import { formatList, joinCaption } from '@/core/format/phrases';
 import type { TaskProgress } from '@/core/reports/member-tasks';
 import { getFullValueMin, type Report } from '@/core/reports/report';
+import type { Day } from '@/core/time/day';
 import { getReportHref } from '@/features/common/report-href';
 import { WithdrawSheet } from '@/features/common/withdraw-sheet';
 import { useAppStatus, useDateFormatter } from '@/state/app-status';
@@ -17,13 +18,18 @@ import { ButtonRow, ListRow } from '@/ui/components/list-row';
 import { PictureTile } from '@/ui/components/picture-tile';
 import { Tag } from '@/ui/components/tag';
 
-/** A report that waits for a parent, or that a parent asked for again. */
-export function OpenReportRow({ report }: { report: Report }): ReactElement {
+/** Returns `null` for today. */
+function useEarlierDayName(day: Day): string | null {
   const { today } = useAppStatus();
   const { formatRelativeDay } = useDateFormatter();
+  return day === today ? null : formatRelativeDay(day, 'medium');
+}
+
+/** A report that waits for a parent, or that a parent asked for again. */
+export function OpenReportRow({ report }: { report: Report }): ReactElement {
+  const dayName = useEarlierDayName(report.day);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = (): void => setIsSheetOpen(false);
-  const dayName = report.day !== today && formatRelativeDay(report.day, 'medium');
   const rowProps = { leading: <PictureTile name={report.icon} size={48} />, title: report.title };
 
   if (report.status === 'retry') {
@@ -60,6 +66,7 @@ export function OpenReportRow({ report }: { report: Report }): ReactElement {
 }
 
 export function ReviewedReportRow({ report }: { report: Report }): ReactElement {
+  const dayName = useEarlierDayName(report.day);
   const outcome =
     report.status === 'approved'
       ? 'Approved'
@@ -69,7 +76,7 @@ export function ReviewedReportRow({ report }: { report: Report }): ReactElement 
     <ListRow
       leading={<PictureTile name={report.icon} size={48} />}
       title={report.title}
-      caption={joinCaption(outcome, report.parentComment && `“${report.parentComment}”`)}
+      caption={joinCaption(dayName, outcome, report.parentComment && `“${report.parentComment}”`)}
       trailing={
         report.awardedMin ? (
           <Tag label={`+${report.awardedMin} min`} icon={CheckIcon} />

@@ -11,8 +11,8 @@ import { pickReportPhoto } from '@/core/reports/report-draft';
 import type { ReportedTask, ReportFormData } from '@/core/reports/report-form';
 import {
   type NewReport,
-  NOTE_MAX_LENGTH,
   newReportSchema,
+  NOTE_MAX_LENGTH,
   QUANTITY_RANGE,
 } from '@/core/reports/report-schema';
 import { createResolver } from '@/features/common/form-resolver';
@@ -54,7 +54,12 @@ function getSendLabel({ valueMin }: ReportedTask, quantity: number): string {
   return isQuantityValid ? `Send for ${getFullValueMin({ valueMin, quantity })} min` : 'Send';
 }
 
-export function ReportForm({ task, retryReport, defaultValues }: ReportFormData): ReactElement {
+export function ReportForm({
+  task,
+  retryReport,
+  defaultValues,
+  isDraft,
+}: ReportFormData): ReactElement {
   const { services, runCommand } = useCore();
   const { showCelebration } = useFeedback();
   const [phase, setPhase] = useState<'editing' | 'withdrawing' | 'finished'>('editing');
@@ -132,7 +137,7 @@ export function ReportForm({ task, retryReport, defaultValues }: ReportFormData)
         placeholder="Anything to add?"
         characterLimit={NOTE_MAX_LENGTH}
       />
-      <DiscardGuard hasChanges={formState.isDirty} isFinished={phase === 'finished'} />
+      <DiscardGuard hasChanges={isDraft || formState.isDirty} isFinished={phase === 'finished'} />
       {retryReport && phase === 'withdrawing' && (
         <WithdrawSheet
           report={retryReport}

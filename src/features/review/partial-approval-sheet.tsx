@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { getFullValueMin } from '@/core/reports/report';
 import { COMMENT_MAX_LENGTH, commentSchema } from '@/core/reports/report-schema';
 import { approveReportPartially, undoReviews } from '@/core/reports/review-commands';
-import type { PendingReport } from '@/core/reports/review-queue';
+import type { QueueReport } from '@/core/reports/review-queue';
 import { createWholeNumberSchema, findInputError } from '@/core/validation';
 import { describeAward } from '@/features/common/award-message';
 import { useAction } from '@/features/common/use-action';
@@ -22,7 +22,7 @@ export function PartialApprovalSheet({
   report,
   onClose,
 }: {
-  report: PendingReport;
+  report: QueueReport;
   onClose: () => void;
 }): ReactElement {
   const { runCommand } = useCore();
@@ -49,6 +49,7 @@ export function PartialApprovalSheet({
       leading={<Avatar profile={report.profile} />}
       title="Approve part"
       caption={report.title}
+      hasChanges={comment !== ''}
       onClose={onClose}
     >
       <Column gap="xxs">

@@ -3,54 +3,24 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { type ReactElement, useState } from 'react';
 
 import { getFullValueMin } from '@/core/reports/report';
-import { deleteReport } from '@/core/reports/report-commands';
-import type { PendingReport } from '@/core/reports/review-queue';
+import type { QueueReport } from '@/core/reports/review-queue';
 import { ReportPhoto } from '@/features/common/report-photo';
-import { useAction } from '@/features/common/use-action';
-import { useCore } from '@/state/core';
 import { Button } from '@/ui/components/button';
 import { Card } from '@/ui/components/card';
 import { IconButton } from '@/ui/components/icon-button';
 import { Tag } from '@/ui/components/tag';
 import { Text } from '@/ui/components/text';
 import { Column, Row } from '@/ui/layout/stacks';
-import { ConfirmSheet } from '@/ui/overlays/confirm-sheet';
-import { useFeedback } from '@/ui/overlays/feedback';
 
 import { CardHeader } from './card-header';
+import { DeleteSheet } from './delete-sheet';
 import { PartialApprovalSheet } from './partial-approval-sheet';
 import { RetrySheet } from './retry-sheet';
 import { useApproval } from './use-approval';
 
-function DeleteSheet({
-  report,
-  onClose,
-}: {
-  report: PendingReport;
-  onClose: () => void;
-}): ReactElement {
-  const { runCommand } = useCore();
-  const { showSuccess } = useFeedback();
-  const deleteAction = useAction(async () => {
-    await runCommand(deleteReport, report.id);
-    showSuccess('Report deleted');
-  });
-
-  return (
-    <ConfirmSheet
-      title="Delete this report?"
-      message={`It earns no minutes, and its note and photo are deleted for good. ${report.profile.name} can send the task again.`}
-      confirmLabel="Delete"
-      isDestructive
-      onConfirm={deleteAction.run}
-      onClose={onClose}
-    />
-  );
-}
-
 const SHEETS = { partial: PartialApprovalSheet, retry: RetrySheet, delete: DeleteSheet };
 
-export function ReportCard({ report }: { report: PendingReport }): ReactElement {
+export function ReportCard({ report }: { report: QueueReport }): ReactElement {
   const approval = useApproval();
   const [sheetName, setSheetName] = useState<keyof typeof SHEETS | null>(null);
   const OpenSheet = sheetName && SHEETS[sheetName];

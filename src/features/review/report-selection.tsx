@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { formatCount } from '@/core/format/quantities';
 import { getFullValueMin } from '@/core/reports/report';
-import type { PendingReport } from '@/core/reports/review-queue';
+import type { QueueReport } from '@/core/reports/review-queue';
 import { Avatar } from '@/ui/components/avatar';
 import { Button } from '@/ui/components/button';
 import { ListCard } from '@/ui/components/card';
@@ -20,7 +20,7 @@ export function ReportSelection({
   reports,
   onClose,
 }: {
-  reports: PendingReport[];
+  reports: QueueReport[];
   onClose: () => void;
 }): ReactElement {
   const approval = useApproval(onClose);

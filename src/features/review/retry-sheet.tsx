@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { COMMENT_MAX_LENGTH } from '@/core/reports/report-schema';
 import { requestRetry, undoReviews } from '@/core/reports/review-commands';
-import type { PendingReport } from '@/core/reports/review-queue';
+import type { QueueReport } from '@/core/reports/review-queue';
 import { useAction } from '@/features/common/use-action';
 import { useUndoToast } from '@/features/common/use-undo-toast';
 import { useCore } from '@/state/core';
@@ -19,7 +19,7 @@ export function RetrySheet({
   report,
   onClose,
 }: {
-  report: PendingReport;
+  report: QueueReport;
   onClose: () => void;
 }): ReactElement {
   const { runCommand } = useCore();
@@ -48,6 +48,7 @@ export function RetrySheet({
       leading={<Avatar profile={report.profile} />}
       title="Ask again"
       caption={report.title}
+      hasChanges={comment !== ''}
       onClose={onClose}
     >
       <TextField

@@ -1,10 +1,10 @@
 import { joinCaption } from '@/core/format/phrases';
 import { getFullValueMin } from '@/core/reports/report';
-import type { PendingReport, PendingRewardRequest } from '@/core/reports/review-queue';
+import type { PendingRewardRequest, QueueReport } from '@/core/reports/review-queue';
 
-export type ReviewItem = PendingReport | PendingRewardRequest;
+export type ReviewItem = QueueReport | PendingRewardRequest;
 
-export function isReport(item: ReviewItem): item is PendingReport {
+export function isReport(item: ReviewItem): item is QueueReport {
   return 'taskId' in item;
 }
 

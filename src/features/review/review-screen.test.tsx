@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { updateSettings } from '@/core/family/family-commands';
 import { requestReward } from '@/core/rewards/reward-requests';
 import { startTimer } from '@/core/timer/timer-commands';
-import { press, pressAndroidBack } from '@test/interactions';
+import { canGestureCloseSheet, enterText, press, pressAndroidBack } from '@test/interactions';
 import { renderParentMode } from '@test/render-app';
 import { createTestFamily } from '@test/test-family';
 
@@ -13,6 +13,12 @@ async function openPendingReport(photoUri: string | null = null) {
   await family.addReport(await family.addTask({ valueMin: 20 }), { photoUri });
   await renderParentMode(family, '/parent/review');
   return family;
+}
+
+async function sendReportBack() {
+  await press('Ask again');
+  await press('Nearly there!', 'radio');
+  await press('Send back');
 }
 
 describe('a report in Review', () => {
@@ -31,17 +37,44 @@ describe('a report in Review', () => {
     expect(await family.getBalance()).toMatchObject({ bankMin: 0 });
   });
 
-  it('needs a comment for Ask again, which can be undone', async () => {
+  it('needs a comment for Ask again', async () => {
     await openPendingReport();
+
     await press('Ask again');
-
     await press('Send back');
+
     expect(screen.getByText('Say what needs another try.')).toBeOnTheScreen();
+  });
 
-    await press('Nearly there!', 'radio');
-    await press('Send back');
+  it('is pending again after Ask again is undone', async () => {
+    await openPendingReport();
+    await sendReportBack();
+
     await press('Undo');
+
     expect(screen.getByRole('button', { name: 'Approve all 20 min' })).toBeOnTheScreen();
+  });
+
+  it('is deleted after a confirmation', async () => {
+    await openPendingReport();
+
+    await press('Delete report');
+    await press('Delete');
+
+    expect(screen.getByText('All caught up')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Ask again', 'What needs another try?'],
+    ['Approve part', 'Comment'],
+  ])('disables the closing gestures of %s once a comment is typed', async (buttonName, label) => {
+    await openPendingReport();
+    await press(buttonName);
+    expect(canGestureCloseSheet()).toBe(true);
+
+    await enterText(label, 'Socks');
+
+    expect(canGestureCloseSheet()).toBe(false);
   });
 
   it('says why an approval cannot be undone once its minutes are spent', async () => {
@@ -109,5 +142,48 @@ describe('a reward request in Review', () => {
 
     await press('Undo');
     expect(await family.getBalance()).toMatchObject({ bankMin: 5, reservedMin: 45 });
+  });
+});
+
+describe('a report without an award', () => {
+  it('can be deleted after Ask again', async () => {
+    await openPendingReport();
+    await sendReportBack();
+
+    await press(/^Tidy my room/);
+    await press('Delete report');
+    await press('Delete');
+
+    expect(screen.queryByText('No minutes given')).toBeNull();
+  });
+
+  it('can be reviewed again after an award of 0', async () => {
+    await openPendingReport();
+    await press('Approve part');
+    await enterText('Minutes', '0');
+    await press('Close with no minutes');
+
+    await press(/^Tidy my room/);
+    await press('Undo review');
+
+    expect(screen.getByRole('button', { name: 'Approve all 20 min' })).toBeOnTheScreen();
+  });
+});
+
+describe('Review without pending items', () => {
+  it('shows the Straight to today switch', async () => {
+    await renderParentMode(await createTestFamily(), '/parent/review');
+
+    expect(screen.getByRole('switch', { name: 'Straight to today' })).toBeOnTheScreen();
+  });
+
+  it('counts the items of read-only profiles', async () => {
+    const family = await createTestFamily({ plan: 'premium' });
+    await family.addReport(await family.addTask(), { profileId: await family.addProfile() });
+    await family.setPlan('free');
+
+    await renderParentMode(family, '/parent/review');
+
+    expect(screen.getByText('1 item from read-only profiles')).toBeOnTheScreen();
   });
 });

@@ -19,6 +19,7 @@ import { SwitchRow } from '@/ui/forms/switch-row';
 import { TabScreen } from '@/ui/layout/tab-screen';
 
 import { ReviewList } from './review-list';
+import { UnawardedReports } from './unawarded-reports';
 
 function StraightToTodaySwitch(): ReactElement {
   const { runCommand } = useCore();
@@ -76,6 +77,7 @@ export function ReviewScreen(): ReactElement {
               <ReviewList queue={queue} onOpenItem={() => scrollRef.current?.scrollTo({ y: 0 })} />
             ) : (
               <EmptyState
+                isCompact={queue.unawardedReports.length > 0}
                 illustration="caughtUp"
                 title="All caught up"
                 message="Finished tasks and reward requests will appear here."
@@ -85,7 +87,10 @@ export function ReviewScreen(): ReactElement {
                 }}
               />
             )}
-            {queue.reports.length > 0 && <StraightToTodaySwitch />}
+            <StraightToTodaySwitch />
+            {queue.unawardedReports.length > 0 && (
+              <UnawardedReports reports={queue.unawardedReports} />
+            )}
             {queue.readOnlyCount > 0 && <ReadOnlyNotice itemCount={queue.readOnlyCount} />}
           </>
         )}

@@ -5,7 +5,15 @@ import {
   BottomSheetModal,
 } from '@gorhom/bottom-sheet';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { createContext, type ReactElement, type ReactNode, use, useEffect, useRef } from 'react';
+import {
+  type ComponentProps,
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useRef,
+} from 'react';
 import { AccessibilityInfo, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,10 +31,11 @@ import { SheetScrollView } from './sheet-scroll-view';
 export const IsInSheetContext = createContext(false);
 
 // The library's own backdrop, background and handle announce themselves as "Bottom Sheet".
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>): ReactElement {
   const styles = useStyles();
   return (
     <BottomSheetBackdrop
+      pressBehavior="close"
       {...props}
       accessible={false}
       appearsOnIndex={0}
@@ -35,6 +44,11 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       style={[props.style, styles.backdrop]}
     />
   );
+}
+
+// With `pressBehavior` "none" the library ignores `onPress`, so the sheet snaps to its open index.
+function KeyboardDismissBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <Backdrop {...props} pressBehavior={0} onPress={() => Keyboard.dismiss()} />;
 }
 
 function Background({ style }: BottomSheetBackgroundProps): ReactElement {
@@ -49,6 +63,8 @@ export interface SheetProps {
   title: string;
   caption?: string;
   leading?: ReactNode;
+  /** Keeps a swipe or a tap on the backdrop from closing the sheet and discarding typed text. */
+  hasChanges?: boolean;
   /** Must unmount the sheet. */
   onClose: () => void;
   children: ReactNode;
@@ -58,7 +74,14 @@ export interface SheetProps {
  * A bottom sheet that is open while it is mounted. Its children render at the app's root, where
  * the contexts of the screen and its navigator are not available.
  */
-export function Sheet({ title, caption, leading, onClose, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  caption,
+  leading,
+  hasChanges = false,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
   const styles = useStyles();
   const modalRef = useRef<BottomSheetModal>(null);
   const titleRef = useRef<View>(null);
@@ -108,7 +131,8 @@ export function Sheet({ title, caption, leading, onClose, children }: SheetProps
       activeOffsetY={[-spacing.xs, spacing.xs]}
       failOffsetX={[-spacing.xs, spacing.xs]}
       topInset={top + spacing.sm}
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!hasChanges}
+      backdropComponent={hasChanges ? KeyboardDismissBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
       style={{ marginHorizontal: Math.max(0, (width - sizes.contentMaxWidth) / 2) }}

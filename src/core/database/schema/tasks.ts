@@ -7,7 +7,7 @@ import type { StreakSnapshot } from '@/core/streaks/calculate-streak';
 import type { TimeOfDay } from '@/core/tasks/task';
 import type { Weekday } from '@/core/time/day';
 
-import { profiles } from './family';
+import { profiles } from './';
 
 export const tasks = sqliteTable('Task', {
   id: text().primaryKey(),
@@ -52,6 +52,8 @@ export const reports = sqliteTable(
     status: text().$type<ReportStatus>().notNull(),
     awardedMin: integer(),
     parentComment: text(),
+    /** The `parentComment` at the last resubmission, which undoing a later review restores. */
+    retryComment: text(),
     day: text().notNull(),
     createdAt: integer().notNull(),
     reviewedAt: integer(),

@@ -5,6 +5,7 @@ import { joinCaption } from '@/core/format/phrases';
 import { getFullValueMin, type Report } from '@/core/reports/report';
 import { removeReportPhoto } from '@/core/reports/report-commands';
 import { undoReviews } from '@/core/reports/review-commands';
+import { useInlineAction } from '@/features/common/use-action';
 import { useDateFormatter } from '@/state/app-status';
 import { useCore } from '@/state/core';
 import { useHistoryReview } from '@/state/history';
@@ -53,28 +54,25 @@ function RemovePhotoButton({ reportId }: { reportId: string }): ReactElement {
   );
 }
 
-function UndoReviewButton({
-  reportId,
-  onUndone,
-}: {
-  reportId: string;
+interface ReviewedReportProps {
+  report: Report;
   onUndone: () => void;
-}): ReactElement {
+}
+
+function UndoReviewButton({ report, onUndone }: ReviewedReportProps): ReactElement {
   const { runCommand } = useCore();
   const { showSuccess } = useFeedback();
-  const [errorMessage, setErrorMessage] = useState<string>();
-  const undoAction = useAction(
-    async () => {
-      await runCommand(undoReviews, [reportId]);
-      onUndone();
-      showSuccess('Undone. The task is back in Review.');
-    },
-    { onError: setErrorMessage },
-  );
+  const undoAction = useInlineAction(async () => {
+    await runCommand(undoReviews, [report.id]);
+    onUndone();
+    showSuccess('Undone. The task is back in Review.');
+  });
 
   return (
     <Column gap="xs">
-      {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
+      {undoAction.errorMessage !== undefined && (
+        <Banner tone="error" message={undoAction.errorMessage} />
+      )}
       <Button
         label="Undo review"
         variant="secondary"
@@ -82,18 +80,44 @@ function UndoReviewButton({
         onPress={undoAction.run}
       />
       <Text variant="caption" color="textSecondary" align="center">
-        Takes the minutes back and returns the task to Review.
+        {report.awardedMin
+          ? 'Takes the minutes back and returns the task to Review.'
+          : 'Returns the task to Review.'}
       </Text>
     </Column>
   );
 }
 
 function describeReview(report: Report): string {
+  if (report.status === 'retry') {
+    return 'Asked for another try';
+  }
   return joinCaption(
     report.status === 'partial'
       ? `Approved ${report.awardedMin} of ${getFullValueMin(report)} min`
       : 'Approved in full',
     report.quantity > 1 && `${report.quantity} × ${report.valueMin} min`,
+  );
+}
+
+export function ReviewedReportDetails({ report, onUndone }: ReviewedReportProps): ReactElement {
+  const { formatRelativeDay } = useDateFormatter();
+  return (
+    <>
+      <Card>
+        <DetailText label="Done" text={formatRelativeDay(report.day, 'long')} />
+        <DetailText label="Note" text={report.note} />
+        <DetailText label="Review" text={describeReview(report)} />
+        <DetailText label="Your comment" text={report.parentComment} />
+      </Card>
+      {report.photoUri !== null && (
+        <Column>
+          <ReportPhoto fileName={report.photoUri} />
+          {report.status !== 'retry' && <RemovePhotoButton reportId={report.id} />}
+        </Column>
+      )}
+      <UndoReviewButton report={report} onUndone={onUndone} />
+    </>
   );
 }
 
@@ -105,27 +129,11 @@ export function ReviewDetails({
   sequence: number;
   onUndone: () => void;
 }): ReactElement {
-  const { formatRelativeDay } = useDateFormatter();
-
   return (
     <QueryView query={useHistoryReview(sequence)}>
       {(report) =>
         report ? (
-          <>
-            <Card>
-              <DetailText label="Done" text={formatRelativeDay(report.day, 'long')} />
-              <DetailText label="Note" text={report.note} />
-              <DetailText label="Review" text={describeReview(report)} />
-              <DetailText label="Your comment" text={report.parentComment} />
-            </Card>
-            {report.photoUri !== null && (
-              <Column>
-                <ReportPhoto fileName={report.photoUri} />
-                <RemovePhotoButton reportId={report.id} />
-              </Column>
-            )}
-            <UndoReviewButton reportId={report.id} onUndone={onUndone} />
-          </>
+          <ReviewedReportDetails report={report} onUndone={onUndone} />
         ) : (
           <Banner message="This review was undone, so its minutes don’t count." />
         )

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { BUCKET_LABELS } from '@/core/format/bucket-labels';
@@ -30,9 +30,11 @@ const DIRECTIONS = {
 
 export function AdjustmentForm({
   limits,
+  onReasonChange,
   onDone,
 }: {
   limits: TransferLimits;
+  onReasonChange: (reason: string) => void;
   onDone: () => void;
 }): ReactElement {
   const { runCommand } = useCore();
@@ -48,9 +50,9 @@ export function AdjustmentForm({
     },
     resolver: createResolver(adjustmentSchema),
   });
-  const [direction, bucket, minutes] = useWatch({
+  const [direction, bucket, minutes, reason] = useWatch({
     control,
-    name: ['direction', 'bucket', 'minutes'],
+    name: ['direction', 'bucket', 'minutes', 'reason'],
   });
   const { verb, pastVerb, preposition } = DIRECTIONS[direction];
   const change = getAdjustmentChange({ direction, bucket, minutes });
@@ -62,6 +64,8 @@ export function AdjustmentForm({
     onDone();
     showUndoToast(`${pastVerb} ${description}`, () => runCommand(undoTransfer, adjustment.refId));
   });
+
+  useEffect(() => onReasonChange(reason), [onReasonChange, reason]);
 
   return (
     <>

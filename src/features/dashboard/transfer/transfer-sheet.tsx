@@ -26,16 +26,20 @@ export function TransferSheet({
   const limitsQuery = useTransferLimits(profile.id);
   const limits = limitsQuery.data;
   const [mode, setMode] = useState<(typeof MODES)[number]['value']>('toToday');
+  const [reason, setReason] = useState('');
 
   return (
     <Sheet
       leading={<Avatar profile={profile} />}
       title={`Move ${profile.name}’s minutes`}
+      hasChanges={mode === 'adjust' && reason !== ''}
       onClose={onClose}
     >
       <SegmentedControl label="Kind of change" options={MODES} value={mode} onChange={setMode} />
       {!limits && <QueryFallback query={limitsQuery} />}
-      {limits && mode === 'adjust' && <AdjustmentForm limits={limits} onDone={onClose} />}
+      {limits && mode === 'adjust' && (
+        <AdjustmentForm limits={limits} onReasonChange={setReason} onDone={onClose} />
+      )}
       {limits && mode !== 'adjust' && (
         <TransferForm key={mode} forwardType={mode} limits={limits} onDone={onClose} />
       )}
