@@ -41,6 +41,7 @@ export type Refusal =
   | { code: 'shareFailed' }
   // Exports and backups
   | { code: 'pdfTooLong'; maxRowCount: number }
+  | { code: 'photosTooLargeForBackup'; maxBytes: number }
   | { code: 'notABackup' }
   | { code: 'backupTruncated' }
   | { code: 'backupTooNew' }

@@ -1,10 +1,9 @@
-import { useEffect, useRef } from 'react';
-
 import { shareExport } from '@/core/exports/share-export';
 import type { ShareRequest } from '@/core/services/sharing';
 
 import { useCore } from './core';
 import { useParentMode } from './parent-mode';
+import { useAbortController } from './use-abort-controller';
 
 type CreateFile = (signal: AbortSignal) => Promise<ShareRequest | null>;
 
@@ -15,13 +14,10 @@ type CreateFile = (signal: AbortSignal) => Promise<ShareRequest | null>;
 export function useExportSharing(): (createFile: CreateFile) => Promise<boolean> {
   const core = useCore();
   const { runWithSystemOverlay } = useParentMode();
-  const controllerRef = useRef<AbortController>(null);
-
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  const { createSignal } = useAbortController();
 
   return async (createFile) => {
-    controllerRef.current = new AbortController();
-    const { signal } = controllerRef.current;
+    const signal = createSignal();
     const file = await createFile(signal);
     if (!file || signal.aborted) {
       return false;

@@ -27,9 +27,6 @@ import {
   type ZipEntry,
 } from './zip-reader';
 
-/** The directory entries and metadata files that a computer adds when it zips a backup again. */
-const IGNORED_ENTRY_NAME_PATTERN = /\/$|^__MACOSX\/|(^|\/)(\.DS_Store|Thumbs\.db|desktop\.ini)$/;
-
 const pageSchema = z.array(z.unknown()).min(1).max(MAX_PAGE_ROW_COUNT);
 
 /** A backup whose manifest, entry names and declared sizes are valid. Its rows are not read yet. */
@@ -63,14 +60,13 @@ function readJsonEntry(file: ReadableFile, entry: ZipEntry): Promise<unknown> {
 }
 
 /** Returns no entries for a file without a central directory. */
-async function listContentEntries(file: ReadableFile): Promise<ZipEntry[]> {
+async function listEntries(file: ReadableFile): Promise<ZipEntry[]> {
   const directory = await refuseOnReadFailure(findCentralDirectory(file));
   if (!directory) {
     return [];
   }
   requireWithinLimit('centralDirectory', directory.sizeBytes);
-  const entries = await refuseOnReadFailure(listZipEntries(file, directory));
-  return entries.filter(({ name }) => !IGNORED_ENTRY_NAME_PATTERN.test(name));
+  return refuseOnReadFailure(listZipEntries(file, directory));
 }
 
 async function readManifest(file: ReadableFile, entry: ZipEntry): Promise<Manifest> {
@@ -82,22 +78,14 @@ async function readManifest(file: ReadableFile, entry: ZipEntry): Promise<Manife
   return parseData(manifestSchema, json, 'FamilySpace');
 }
 
-function getRelativeName({ name }: ZipEntry, rootDirectory: string): string {
-  if (!name.startsWith(rootDirectory) || name.startsWith('/') || name.split('/').includes('..')) {
-    throw new RefusalError({ code: 'backupUnexpectedEntry' });
-  }
-  return name.slice(rootDirectory.length);
-}
-
 function indexEntries(
   entries: ZipEntry[],
-  rootDirectory: string,
 ): Pick<BackupArchive, 'jsonEntriesByName' | 'photoEntriesByFileName'> {
   const jsonEntriesByName = new Map<string, ZipEntry>();
   const photoEntriesByFileName = new Map<string, ZipEntry>();
 
   for (const entry of entries) {
-    const name = getRelativeName(entry, rootDirectory);
+    const { name } = entry;
     const fileName = name.slice(PHOTO_DIRECTORY.length);
     if (name === MANIFEST_ENTRY_NAME || PAGE_ENTRY_NAME_PATTERN.test(name)) {
       requireEntryWithinLimit('jsonEntry', entry);
@@ -119,8 +107,8 @@ function indexEntries(
 
 export async function openBackupArchive(file: ReadableFile): Promise<BackupArchive> {
   requireWithinLimit('file', file.sizeBytes);
-  const entries = await listContentEntries(file);
-  const manifestEntry = entries.find(({ name }) => name.split('/').at(-1) === MANIFEST_ENTRY_NAME);
+  const entries = await listEntries(file);
+  const manifestEntry = entries.find(({ name }) => name === MANIFEST_ENTRY_NAME);
   if (!manifestEntry) {
     const isBackup = await refuseOnReadFailure(startsWithEntry(file, MANIFEST_ENTRY_NAME));
     throw new RefusalError({ code: isBackup ? 'backupTruncated' : 'notABackup' });
@@ -128,9 +116,7 @@ export async function openBackupArchive(file: ReadableFile): Promise<BackupArchi
 
   // The version is checked first, because a newer format may have other entry names.
   const manifest = await readManifest(file, manifestEntry);
-  // Zipping an extracted backup again usually puts every entry in one more directory.
-  const rootDirectory = manifestEntry.name.slice(0, -MANIFEST_ENTRY_NAME.length);
-  return { file, manifest, ...indexEntries(entries, rootDirectory) };
+  return { file, manifest, ...indexEntries(entries) };
 }
 
 export function getRowCount({ manifest }: BackupArchive, tableName: string): number {

@@ -27,6 +27,14 @@ export function requireWithinLimit(limitName: keyof typeof SIZE_LIMITS, sizeByte
   }
 }
 
+/** Checks the file limit while saving, when the parent can still remove photos. */
+export function requireSavableFileSize(sizeBytes: number): void {
+  const { maxBytes } = SIZE_LIMITS.file;
+  if (sizeBytes > maxBytes) {
+    throw new RefusalError({ code: 'photosTooLargeForBackup', maxBytes });
+  }
+}
+
 export function getPageEntryName(tableName: string, pageIndex: number): string {
   return `data/${tableName}-${pageIndex}.json`;
 }

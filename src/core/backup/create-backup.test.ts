@@ -150,7 +150,7 @@ describe('createBackup', () => {
 
     const refusal = await catchRefusal(createBackupBytes(family));
 
-    expect(refusal).toEqual({ code: 'backupTooLarge', part: 'file', maxBytes: 4e9 });
+    expect(refusal).toEqual({ code: 'photosTooLargeForBackup', maxBytes: 4e9 });
   });
 
   it('refuses a photo that exceeds the photo limit of a restore', async () => {

@@ -4,6 +4,7 @@ import type { Context } from '@/core/context';
 import type { Core } from '@/core/core';
 import { INSERTION_ORDER } from '@/core/database/rows';
 import { familySpaces } from '@/core/database/schema';
+import { shareExport } from '@/core/exports/share-export';
 import { requireFamily } from '@/core/family/family-queries';
 import { refuseOnFailure } from '@/core/refusal';
 import type { StoredPhoto } from '@/core/services/photos';
@@ -19,7 +20,7 @@ import {
   manifestSchema,
   MAX_PAGE_ROW_COUNT,
   PHOTO_DIRECTORY,
-  requireWithinLimit,
+  requireSavableFileSize,
 } from './backup-format';
 import { BACKUP_TABLES, type BackupTable } from './backup-tables';
 import { type CompleteStep, createStepCounter, type ProgressListener } from './progress';
@@ -93,7 +94,7 @@ async function writeSnapshot(
   const manifest = await buildManifest(context);
   const photos = await listReportPhotos(context);
   // The writer would refuse too, but only after it has written gigabytes.
-  requireWithinLimit('file', sumSizeBytes(photos));
+  requireSavableFileSize(sumSizeBytes(photos));
   const completeStep = createStepCounter(manifest, photos.length, onProgress);
 
   await writer.addJson(MANIFEST_ENTRY_NAME, manifest);
@@ -127,7 +128,6 @@ export async function createBackup(core: Core, onProgress: ProgressListener): Pr
 
 /** Opens the share sheet and stores `lastBackupAt`. */
 export async function shareBackup(core: Core, { uri, createdAt }: BackupFile): Promise<void> {
-  const request = { uri, mimeType: 'application/zip', dialogTitle: 'Save a backup' };
-  await refuseOnFailure(core.services.sharing.shareFile(request), { code: 'shareFailed' });
+  await shareExport(core, { uri, mimeType: 'application/zip', dialogTitle: 'Save a backup' });
   await core.runCommand(async ({ db }) => db.update(familySpaces).set({ lastBackupAt: createdAt }));
 }

@@ -3,7 +3,6 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import {
   createBackupBytes,
   pickBackupBytes,
-  restoreBackupBytes,
   setEntries,
   updateManifest,
 } from '@test/backup-helpers';
@@ -89,29 +88,22 @@ describe('pickBackup', () => {
     '../a.jpg',
     '/photos/a.jpg',
     'notes.txt',
+    'photos/',
+    '.DS_Store',
   ])('refuses the entry name %s', async (entryName) => {
     const refusal = await catchPickRefusal(setEntries(backupBytes, { [entryName]: strToU8('x') }));
 
     expect(refusal).toEqual({ code: 'backupUnexpectedEntry' });
   });
 
-  it.each(['../', '/'])('refuses entries under the root directory %s', async (prefix) => {
-    const refusal = await catchPickRefusal(addNamePrefix(backupBytes, prefix));
+  it.each(['../', '/', 'Backup/'])(
+    'refuses entries under the root directory %s',
+    async (prefix) => {
+      const refusal = await catchPickRefusal(addNamePrefix(backupBytes, prefix));
 
-    expect(refusal).toEqual({ code: 'backupUnexpectedEntry' });
-  });
-
-  it('accepts a backup that macOS extracted and zipped again', async () => {
-    const zippedBytes = setEntries(addNamePrefix(backupBytes, 'Säkerhetskopia/'), {
-      'Säkerhetskopia/photos/': new Uint8Array(),
-      'Säkerhetskopia/.DS_Store': strToU8('metadata'),
-      '__MACOSX/Säkerhetskopia/._pocket-thyme-backup.json': strToU8('metadata'),
-    });
-
-    await restoreBackupBytes(family, zippedBytes);
-
-    expect(family.services.photos.files.size).toBe(2);
-  });
+      expect(refusal).toEqual({ code: 'notABackup' });
+    },
+  );
 });
 
 describe('size limits', () => {

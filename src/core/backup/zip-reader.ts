@@ -2,7 +2,8 @@
 // entry at the first bytes that resemble a ZIP signature, which a photo can contain. Neither checks
 // the CRC. This module locates entries through the central directory, and fflate decodes them.
 
-import { Inflate, strFromU8, ZipPassThrough } from 'fflate';
+import { buf as calculateSignedCrc } from 'crc-32';
+import { Inflate, strFromU8 } from 'fflate';
 
 import type { ReadableFile } from '@/core/services/files';
 
@@ -135,12 +136,9 @@ function inflateBytes(compressedBytes: Uint8Array, sizeBytes: number): Uint8Arra
   return output.subarray(0, outputLength);
 }
 
-// fflate exposes its CRC-32 only as a signed property of a ZIP entry.
+// The library returns a signed value, and a ZIP header holds an unsigned one.
 function calculateCrc(bytes: Uint8Array): number {
-  const entry = new ZipPassThrough('');
-  entry.ondata = () => undefined;
-  entry.push(bytes, true);
-  return entry.crc >>> 0;
+  return calculateSignedCrc(bytes) >>> 0;
 }
 
 /** Throws unless the content has the size and the CRC that `entry` declares. */

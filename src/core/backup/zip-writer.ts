@@ -3,7 +3,7 @@ import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { refuseOnFailure } from '@/core/refusal';
 import type { WritableFile } from '@/core/services/files';
 
-import { requireWithinLimit } from './backup-format';
+import { requireSavableFileSize, requireWithinLimit } from './backup-format';
 
 // The default is the device's time, for which fflate throws outside the years 1980 to 2099.
 const ENTRY_MODIFICATION_TIME = '2000-01-01T12:00:00';
@@ -31,7 +31,7 @@ export function createZipWriter(file: WritableFile): ZipWriter {
   });
 
   async function flushChunks(): Promise<void> {
-    requireWithinLimit('file', fileSizeBytes);
+    requireSavableFileSize(fileSizeBytes);
     for (const chunk of pendingChunks.splice(0)) {
       await refuseOnFailure(file.write(chunk), { code: 'fileWriteFailed' });
     }

@@ -2,12 +2,10 @@ import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/Clock
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { FileZipIcon } from 'phosphor-react-native/src/icons/FileZip';
 import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { createBackup, shareBackup } from '@/core/backup/create-backup';
-import { formatBytes } from '@/core/format/quantities';
-import { getRefusal } from '@/core/refusal';
-import { useAction } from '@/features/common/use-action';
+import { useInlineAction } from '@/features/common/use-action';
 import { useFamily } from '@/state/app-status';
 import { useCore } from '@/state/core';
 import { useParentMode } from '@/state/parent-mode';
@@ -41,6 +39,13 @@ function BackupFacts(): ReactElement {
         title={hasBackup ? 'Last backup' : 'No backup yet'}
         caption={hasBackup ? formatBackupDate(lastBackupAt) : 'Save one away from this device'}
       />
+      {hasBackup && (
+        <ListRow
+          leading={<IconTile icon={ExportIcon} tint="yellow" />}
+          title="Is it saved?"
+          caption="Check that the file is where you sent it"
+        />
+      )}
       <ListRow
         leading={<IconTile icon={FileZipIcon} tint="blue" />}
         title="Everything in one file"
@@ -60,34 +65,15 @@ export function BackupScreen(): ReactElement {
   const { runWithSystemOverlay } = useParentMode();
   const { showSuccess } = useFeedback();
   const { percent, runTask, cancelTask } = useProgress();
-  const [errorMessage, setErrorMessage] = useState<string>();
-
-  /** The general wording of `backupTooLarge` is about a file that was picked for a restore. */
-  function explainSizeLimit(error: unknown): null {
-    const refusal = getRefusal(error);
-    if (refusal?.code !== 'backupTooLarge' || refusal.part !== 'file') {
-      throw error;
+  const { errorMessage, ...saveAction } = useInlineAction(async () => {
+    const completion = await runTask((onProgress) => createBackup(core, onProgress));
+    // After a lock during the last step, the share sheet would open over Child Mode.
+    if (completion && !completion.signal.aborted) {
+      await runWithSystemOverlay(() => shareBackup(core, completion.result));
+      // The share sheet does not report a cancellation, so the toast cannot say "saved".
+      showSuccess('Backup made. Keep it somewhere safe.');
     }
-    setErrorMessage(
-      `A backup holds up to ${formatBytes(refusal.maxBytes)}. Your data is safe. Remove old photos in Photo storage, then try again.`,
-    );
-    return null;
-  }
-
-  const saveAction = useAction(
-    async () => {
-      setErrorMessage(undefined);
-      const completion = await runTask((onProgress) => createBackup(core, onProgress)).catch(
-        explainSizeLimit,
-      );
-      if (completion) {
-        await runWithSystemOverlay(() => shareBackup(core, completion.result));
-        // The share sheet does not report a cancellation, so the toast cannot say "saved".
-        showSuccess('Backup made. Keep it somewhere safe.');
-      }
-    },
-    { onError: setErrorMessage },
-  );
+  });
 
   if (percent !== null) {
     return (

@@ -1,15 +1,16 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { ProgressListener } from '@/core/backup/progress';
 import { useParentMode } from '@/state/parent-mode';
+import { useAbortController } from '@/state/use-abort-controller';
 
 export interface Progress {
   /** `null` while no task runs. */
   percent: number | null;
-  /** Resolves to `null` when the task was cancelled. */
+  /** Resolves to `null` when the task was cancelled. `signal` reports a later cancellation. */
   runTask: <Result>(
     task: (onProgress: ProgressListener) => Promise<Result>,
-  ) => Promise<{ result: Result } | null>;
+  ) => Promise<{ result: Result; signal: AbortSignal } | null>;
   cancelTask: () => void;
 }
 
@@ -19,9 +20,7 @@ class CancellationError extends Error {}
 export function useProgress(): Progress {
   const { recordInput } = useParentMode();
   const [percent, setPercent] = useState<number | null>(null);
-  const controllerRef = useRef<AbortController>(null);
-
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  const { createSignal, abort } = useAbortController();
 
   async function reportProgress(fraction: number, signal: AbortSignal): Promise<void> {
     setPercent(Math.floor(fraction * 100));
@@ -37,11 +36,10 @@ export function useProgress(): Progress {
   return {
     percent,
     async runTask(task) {
-      const controller = new AbortController();
-      controllerRef.current = controller;
+      const signal = createSignal();
       setPercent(0);
       try {
-        return { result: await task((fraction) => reportProgress(fraction, controller.signal)) };
+        return { result: await task((fraction) => reportProgress(fraction, signal)), signal };
       } catch (error) {
         if (error instanceof CancellationError) {
           return null;
@@ -51,6 +49,6 @@ export function useProgress(): Progress {
         setPercent(null);
       }
     },
-    cancelTask: () => controllerRef.current?.abort(),
+    cancelTask: abort,
   };
 }

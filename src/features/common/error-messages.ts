@@ -94,7 +94,7 @@ export function describeRefusal(refusal: Refusal): string {
     case 'pdfTooLong':
       return `A PDF holds up to ${refusal.maxRowCount} rows. Choose fewer days, or export a CSV.`;
     case 'notABackup':
-      return 'This file isn’t a Pocket Thyme backup. Choose the file made by “Save a backup”.';
+      return 'This file isn’t a Pocket Thyme backup, or it was unzipped and zipped again. Choose the file made by “Save a backup”.';
     case 'backupTruncated':
       return 'This backup is incomplete or damaged. Copy or download it again.';
     case 'backupTooNew':
@@ -104,7 +104,9 @@ export function describeRefusal(refusal: Refusal): string {
     case 'backupInconsistentLedger':
       return 'The minutes in this backup don’t add up. Try another backup.';
     case 'backupUnexpectedEntry':
-      return 'This backup holds a file that Pocket Thyme didn’t put there. Use the original backup.';
+      return 'This backup holds a file that Pocket Thyme didn’t put there, as happens when it is unzipped and zipped again. Use the original backup.';
+    case 'photosTooLargeForBackup':
+      return `A backup holds up to ${formatBytes(refusal.maxBytes)}. Your data is safe. Remove old photos in Photo storage, then try again.`;
     case 'backupTooLarge':
       return `${BACKUP_PARTS[refusal.part]} is over the limit of ${formatBytes(refusal.maxBytes)}.`;
   }

@@ -66,7 +66,7 @@ export function ExportSheet({ filter, periodLabel, onClose }: ExportSheetProps):
         <Banner message={describeRefusal({ code: 'pdfTooLong', maxRowCount: PDF_MAX_ROW_COUNT })} />
       )}
       {rowCount === 0 && <Banner message="Nothing to export. Choose other days or filters." />}
-      {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
+      {errorMessage !== undefined && <Banner tone="error" message={errorMessage} />}
       {progress !== null && <ProgressBar fraction={progress} label="Export progress" />}
       <Button
         label={`Share ${format.toUpperCase()}`}

@@ -3,26 +3,23 @@ import { useState } from 'react';
 import { createHistoryCsv } from '@/core/exports/history-csv';
 import { createHistoryPdf } from '@/core/exports/history-pdf';
 import type { HistoryFilter } from '@/core/history/history-filter';
-import { type Action, useAction } from '@/features/common/use-action';
+import { type InlineAction, useInlineAction } from '@/features/common/use-action';
 import { useCore } from '@/state/core';
 import { useExportSharing } from '@/state/exports';
 
 export type ExportFormat = 'csv' | 'pdf';
 
-interface HistoryExport extends Action<[format: ExportFormat]> {
+interface HistoryExport extends InlineAction<[format: ExportFormat]> {
   /** From 0 to 1 while a CSV of several pages is written, and otherwise `null`. */
   progress: number | null;
-  errorMessage: string | null;
 }
 
 export function useHistoryExport(filter: HistoryFilter, onShared: () => void): HistoryExport {
   const core = useCore();
   const createAndShare = useExportSharing();
   const [progress, setProgress] = useState<number | null>(null);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   async function exportHistory(format: ExportFormat): Promise<void> {
-    setErrorMessage(null);
     const isShared = await createAndShare((signal) =>
       format === 'pdf'
         ? createHistoryPdf(core, filter)
@@ -35,5 +32,5 @@ export function useHistoryExport(filter: HistoryFilter, onShared: () => void): H
     }
   }
 
-  return { ...useAction(exportHistory, { onError: setErrorMessage }), progress, errorMessage };
+  return { ...useInlineAction(exportHistory), progress };
 }

@@ -38,11 +38,11 @@ interface PhotoFieldProps {
 
 export function PhotoField({ fileName, pickPhoto, onChange }: PhotoFieldProps): ReactElement {
   const { colors } = useTheme();
-  const [warning, setWarning] = useState<string | null>(null);
+  const [warning, setWarning] = useState<string>();
   const pickAction = useAction(
     async (source: PhotoSource) => {
       const result = await pickPhoto(source);
-      setWarning(result.status === 'denied' ? DENIED_MESSAGES[source] : null);
+      setWarning(result.status === 'denied' ? DENIED_MESSAGES[source] : undefined);
       if (result.status === 'saved') {
         onChange(result.fileName);
       }
@@ -83,7 +83,9 @@ export function PhotoField({ fileName, pickPhoto, onChange }: PhotoFieldProps): 
           </View>
         </View>
       )}
-      {warning !== null && <Banner tone="warning" title="No photo this time" message={warning} />}
+      {warning !== undefined && (
+        <Banner tone="warning" title="No photo this time" message={warning} />
+      )}
     </Field>
   );
 }

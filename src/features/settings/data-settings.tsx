@@ -15,7 +15,7 @@ export function DataSettings(): ReactElement {
   const backupCaption =
     lastBackupAt === null
       ? 'No backup yet'
-      : `Last saved ${formatDay(getLocalDay(lastBackupAt, timeZone), 'withYear')}`;
+      : `Last made ${formatDay(getLocalDay(lastBackupAt, timeZone), 'withYear')}`;
 
   return (
     <SettingsGroup

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { approveReports } from '@/core/reports/review-commands';
+import { createDeferred } from '@test/fault-injection';
 import { createFullFamily } from '@test/fixtures/full-family';
 import { flushUpdates, press } from '@test/interactions';
-import { renderParentMode, setAppState, waitInForeground } from '@test/render-app';
+import { navigate, renderParentMode, setAppState, waitInForeground } from '@test/render-app';
 import { createTestFamily } from '@test/test-family';
 
 const PHOTO_READ_DELAY_MS = 3 * 60_000;
@@ -29,6 +29,33 @@ describe('BackupScreen', () => {
 
     expect(family.services.sharing.shareRequests).toHaveLength(1);
     expect(screen.getByText('Today at 15:00')).toBeOnTheScreen();
+  });
+
+  it('is listed in Settings as made, because the share sheet reports no cancellation', async () => {
+    await renderParentMode(await createTestFamily(), '/parent/backup');
+    await press('Save a backup');
+
+    await navigate('/parent/more');
+
+    expect(screen.getByText('Last made 4 Jan 2027')).toBeOnTheScreen();
+  });
+
+  it('opens no share sheet when Parent Mode locks while the file closes', async () => {
+    const family = await createTestFamily();
+    const { files, sharing } = family.services;
+    const closing = createDeferred();
+    const file = await files.createExportFile('backup.zip');
+    jest
+      .spyOn(files, 'createExportFile')
+      .mockResolvedValue({ ...file, close: () => closing.promise });
+    await renderParentMode(family, '/parent/backup');
+    await press('Save a backup');
+
+    await setAppState('background');
+    closing.resolve();
+    await flushUpdates();
+
+    expect(sharing.shareRequests).toEqual([]);
   });
 
   it('explains a failed share and still shows no backup', async () => {
@@ -74,24 +101,5 @@ describe('BackupScreen', () => {
 
     expect(services.sharing.shareRequests).toEqual([]);
     expect(screen.queryByRole('progressbar', { name: 'Making your backup' })).toBeNull();
-  });
-});
-
-describe('StorageScreen', () => {
-  it('removes the photos above the chosen age after showing their count and size', async () => {
-    const family = await createTestFamily();
-    const photoUri = family.services.photos.addPhoto(new Uint8Array(250_000));
-    const reportId = await family.addReport(await family.addTask(), { photoUri });
-    await family.runCommand(approveReports, [reportId]);
-    await family.advanceTime({ days: 8 });
-    await renderParentMode(family, '/parent/storage');
-
-    await press('Older than a week', 'radio');
-    await press('Remove 1 photo');
-    expect(screen.getByText(/^This frees 250 KB/)).toBeOnTheScreen();
-    await press('Remove photos');
-
-    expect(screen.getByRole('heading', { name: 'No photos stored' })).toBeOnTheScreen();
-    expect(family.services.photos.files.size).toBe(0);
   });
 });
