@@ -1,3 +1,4 @@
+import { formatTaskValue } from '@/core/format/quantities';
 import type { Task } from '@/core/tasks/task';
 import type { Weekday } from '@/core/time/day';
 
@@ -60,7 +61,7 @@ function buildRow(content: string, isScheduledByColumn: boolean[]): string {
 
 function buildTaskRow(task: Task, chart: TaskChart, columns: WeekdayColumn[]): string {
   const image = buildImage(chart.imagesById.get(task.id));
-  const value = `${task.valueMin} min${task.countable ? ' each' : ''}`;
+  const value = formatTaskValue(task);
   return buildRow(
     `${image}<b>${escapeHtml(task.title)}</b><span>${value}</span>`,
     columns.map(({ weekday }) => task.weekdays.includes(weekday)),

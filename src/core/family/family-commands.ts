@@ -1,7 +1,7 @@
 import type { CommandContext } from '@/core/context';
 import { familySpaces } from '@/core/database/schema';
 import { hashCredentials } from '@/core/pin/hash-credentials';
-import { isThemeAvailable, requirePremium } from '@/core/plans/plan';
+import { isThemeAvailable } from '@/core/plans/plan';
 import { saveProfile } from '@/core/profiles/profile-commands';
 import { RefusalError } from '@/core/refusal';
 import { INITIAL_RULES } from '@/core/rules/rule-set';
@@ -49,7 +49,7 @@ export async function updateSettings(
     return;
   }
   if (changes.theme && !isThemeAvailable(context.plan, changes.theme)) {
-    requirePremium(context.plan, 'themes');
+    throw new RefusalError({ code: 'premiumRequired', feature: 'themes' });
   }
   await context.db.update(familySpaces).set(changes);
   if ('timerEndAlert' in changes || 'timerWarningAlert' in changes) {

@@ -7,6 +7,10 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+export function formatTaskValue(task: { valueMin: number; countable: boolean }): string {
+  return task.countable ? `${task.valueMin} min each` : `${task.valueMin} min`;
+}
+
 /** Uses the minus sign, which is as wide as the plus. */
 export function formatSigned(value: number): string {
   return value < 0 ? `−${-value}` : `+${value}`;

@@ -7,17 +7,28 @@ interface CustomizableItem {
   isReadOnly: boolean;
 }
 
+/** A new item is custom, and renaming a bundled one makes it custom. */
+export function isCustomAfterSave(
+  storedItem: CustomizableItem | undefined,
+  isRenamed: boolean,
+): boolean {
+  return !storedItem || storedItem.isCustom || isRenamed;
+}
+
 /**
- * True when the plan does not allow saving the item `itemId` as a custom one. A limit applies to
- * raising the count, never to editing a usable item that already counts.
+ * True when `plan` does not allow saving the item with `id`. A limit applies to raising the count
+ * of custom items, never to editing a usable item that already counts.
  */
 export function exceedsCustomLimit(
   plan: Plan,
   feature: LimitedFeature,
   items: CustomizableItem[],
-  itemId: string,
+  { id, isRenamed }: { id: string; isRenamed: boolean },
 ): boolean {
-  const customItems = items.filter((item) => item.isCustom);
-  const storedItem = customItems.find(({ id }) => id === itemId);
-  return storedItem ? storedItem.isReadOnly : isAtLimit(plan, feature, customItems.length);
+  const storedItem = items.find((item) => item.id === id);
+  if (storedItem?.isCustom) {
+    return storedItem.isReadOnly;
+  }
+  const customCount = items.filter((item) => item.isCustom).length;
+  return isCustomAfterSave(storedItem, isRenamed) && isAtLimit(plan, feature, customCount);
 }

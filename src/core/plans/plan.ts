@@ -24,6 +24,16 @@ export const PREMIUM_FEATURES = [
 ] as const;
 export type PremiumFeature = (typeof PREMIUM_FEATURES)[number];
 
+const FEATURES_BY_PLAN: Record<Plan, readonly PremiumFeature[]> = {
+  free: [],
+  premium: PREMIUM_FEATURES,
+};
+
+/** For a `LimitedFeature`, true means that `plan` has no limit. */
+export function hasFeature(plan: Plan, feature: PremiumFeature): boolean {
+  return FEATURES_BY_PLAN[plan].includes(feature);
+}
+
 export function getPlan(entitlement: Entitlement | null, now: number): Plan {
   return entitlement?.isPremium && now < (entitlement.expiresAt ?? Infinity) ? 'premium' : 'free';
 }
@@ -37,19 +47,19 @@ export function getPlanOnDay(entitlement: Entitlement | null, day: Day, timeZone
 }
 
 export function requirePremium(plan: Plan, feature: PremiumFeature): void {
-  if (plan !== 'premium') {
+  if (!hasFeature(plan, feature)) {
     throw new RefusalError({ code: 'premiumRequired', feature });
   }
 }
 
 export function isAtLimit(plan: Plan, feature: LimitedFeature, itemCount: number): boolean {
-  return plan === 'free' && itemCount >= FREE_LIMITS[feature];
+  return !hasFeature(plan, feature) && itemCount >= FREE_LIMITS[feature];
 }
 
 /** Refuses unless one more item fits beside the `itemCount` that already count. */
 export function requireBelowLimit(plan: Plan, feature: LimitedFeature, itemCount: number): void {
   if (isAtLimit(plan, feature, itemCount)) {
-    requirePremium(plan, feature);
+    throw new RefusalError({ code: 'premiumRequired', feature });
   }
 }
 
@@ -68,9 +78,9 @@ export function markReadOnly<Item>(
 
 /** Returns the first day of visible history, or `null` when all of it is visible. */
 export function getHistoryStartDay(plan: Plan, today: Day): Day | null {
-  return plan === 'premium' ? null : addDays(today, 1 - FREE_HISTORY_DAY_COUNT);
+  return hasFeature(plan, 'history') ? null : addDays(today, 1 - FREE_HISTORY_DAY_COUNT);
 }
 
 export function isThemeAvailable(plan: Plan, theme: ThemeName): boolean {
-  return plan === 'premium' || theme === DEFAULT_THEME_NAME;
+  return hasFeature(plan, 'themes') || theme === DEFAULT_THEME_NAME;
 }

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import type { CommandContext } from '@/core/context';
 import { balances, profiles, streaks } from '@/core/database/schema';
-import { requireBelowLimit, requirePremium } from '@/core/plans/plan';
+import { requireBelowLimit } from '@/core/plans/plan';
 import { RefusalError, requireFound } from '@/core/refusal';
 import { grantMissingAllowances } from '@/core/rollover/missing-allowances';
 import { parseInput } from '@/core/validation';
@@ -23,7 +23,7 @@ export async function saveProfile(context: CommandContext, input: ProfileInput):
   const storedProfile = allProfiles.find(({ id }) => id === profileId);
 
   if (storedProfile?.isReadOnly) {
-    requirePremium(plan, 'profiles');
+    throw new RefusalError({ code: 'premiumRequired', feature: 'profiles' });
   }
   if (storedProfile) {
     await db.update(profiles).set(fields).where(eq(profiles.id, profileId));

@@ -2,13 +2,11 @@ import { eq } from 'drizzle-orm';
 
 import type { CommandContext } from '@/core/context';
 import { profiles, rewards } from '@/core/database/schema';
-import { exceedsCustomLimit } from '@/core/plans/custom-items';
-import { requirePremium } from '@/core/plans/plan';
+import { exceedsCustomLimit, isCustomAfterSave } from '@/core/plans/custom-items';
 import { requireProfiles, requireUsableProfile } from '@/core/profiles/profile-queries';
 import { RefusalError } from '@/core/refusal';
 import { parseInput } from '@/core/validation';
 
-import { isCustomAfterSave } from './reward';
 import { getMemberRewards, listRewards } from './reward-queries';
 import { type RewardInput, rewardSchema } from './reward-schema';
 
@@ -20,9 +18,10 @@ export async function saveReward(context: CommandContext, input: RewardInput): P
   const allRewards = await listRewards(context);
   const storedReward = allRewards.find((reward) => reward.id === id);
 
-  const isCustom = isCustomAfterSave(storedReward, fields.name);
-  if (isCustom && exceedsCustomLimit(plan, 'customRewards', allRewards, id)) {
-    requirePremium(plan, 'customRewards');
+  const isRenamed = storedReward?.name !== fields.name;
+  const isCustom = isCustomAfterSave(storedReward, isRenamed);
+  if (exceedsCustomLimit(plan, 'customRewards', allRewards, { id, isRenamed })) {
+    throw new RefusalError({ code: 'premiumRequired', feature: 'customRewards' });
   }
   await db
     .insert(rewards)

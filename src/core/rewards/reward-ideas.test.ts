@@ -46,3 +46,12 @@ describe('a Free family with every idea and one custom reward', () => {
     expect(refusal).toEqual({ code: 'premiumRequired', feature: 'customRewards' });
   });
 });
+
+it('adds an idea again after its copy was renamed', async () => {
+  const family = await createTestFamily();
+  await family.runCommand(addRewardIdeas, { ideaKeys, assignedProfileIds: [] });
+  const [reward] = await family.runQuery(listRewards);
+  await family.addReward({ ...reward, name: 'Fly a kite' });
+
+  expect(await family.runCommand(addRewardIdeas, { ideaKeys, assignedProfileIds: [] })).toBe(1);
+});

@@ -19,7 +19,7 @@ export type RewardIdea = z.infer<typeof rewardIdeaSchema>;
 export const REWARD_IDEAS: RewardIdea[] = z.array(rewardIdeaSchema).parse(ideas);
 
 export function isIdeaAdded(idea: RewardIdea, familyRewards: Reward[]): boolean {
-  return familyRewards.some((reward) => reward.ideaKey === idea.key);
+  return familyRewards.some((reward) => !reward.isCustom && reward.ideaKey === idea.key);
 }
 
 /** Copies the ideas with `ideaKeys` that the family does not have, and returns their count. */

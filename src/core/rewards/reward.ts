@@ -9,8 +9,3 @@ export type RewardRequestStatus = (typeof REWARD_REQUEST_STATUSES)[number];
 
 export type Reward = typeof rewards.$inferSelect & { isReadOnly: boolean };
 export type RewardRequest = typeof rewardRequests.$inferSelect;
-
-/** A new reward is custom, and renaming a bundled idea makes it custom. */
-export function isCustomAfterSave(storedReward: Reward | undefined, name: string): boolean {
-  return !storedReward || storedReward.isCustom || storedReward.name !== name.trim();
-}

@@ -1,4 +1,4 @@
-import type { Plan } from '@/core/plans/plan';
+import { hasFeature, type Plan } from '@/core/plans/plan';
 import { requireFound } from '@/core/refusal';
 import {
   addDays,
@@ -79,7 +79,7 @@ export function selectRuleSet(
   ruleConfig: RuleConfig,
   { profileId, day, plan }: RuleSetCriteria,
 ): RuleSet {
-  if (plan === 'free') {
+  if (!hasFeature(plan, 'ruleSets')) {
     return requireFound(ruleConfig.ruleSets.find(isFamilyDefault));
   }
 

@@ -64,3 +64,18 @@ describe('importPack', () => {
     expect(await importTasks('tidyHome', ['makeBed'])).toBe(1);
   });
 });
+
+it('imports a pack task again after its copy was renamed', async () => {
+  const family = await createTestFamily();
+  const pack = requireFound(PACKS[0]);
+  const packImport = {
+    packId: pack.id,
+    taskKeys: pack.tasks.map(({ key }) => key),
+    assignedProfileIds: [],
+  };
+  await family.runCommand(importPack, packImport);
+  const [task] = await family.runQuery(listTasks);
+  await family.addTask({ ...task, title: 'Walk the dog' });
+
+  expect(await family.runCommand(importPack, packImport)).toBe(1);
+});

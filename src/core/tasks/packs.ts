@@ -40,7 +40,7 @@ export const PACKS: Pack[] = Object.entries(packsById).map(([id, pack]) => ({
 }));
 
 export function isImported(packTask: PackTask, familyTasks: Task[]): boolean {
-  return familyTasks.some((task) => task.packTaskKey === packTask.key);
+  return familyTasks.some((task) => !task.isCustom && task.packTaskKey === packTask.key);
 }
 
 /** Copies the pack's tasks with `taskKeys` that the family does not have, and returns their count. */

@@ -2,12 +2,11 @@ import { eq } from 'drizzle-orm';
 
 import type { CommandContext } from '@/core/context';
 import { tasks } from '@/core/database/schema';
-import { exceedsCustomLimit } from '@/core/plans/custom-items';
-import { requirePremium } from '@/core/plans/plan';
+import { exceedsCustomLimit, isCustomAfterSave } from '@/core/plans/custom-items';
 import { requireProfiles } from '@/core/profiles/profile-queries';
+import { RefusalError } from '@/core/refusal';
 import { parseInput } from '@/core/validation';
 
-import { isCustomAfterSave } from './task';
 import { listTasks } from './task-queries';
 import { type TaskInput, taskSchema } from './task-schema';
 
@@ -19,9 +18,10 @@ export async function saveTask(context: CommandContext, input: TaskInput): Promi
   const allTasks = await listTasks(context);
   const storedTask = allTasks.find((task) => task.id === id);
 
-  const isCustom = isCustomAfterSave(storedTask, fields.title);
-  if (isCustom && exceedsCustomLimit(plan, 'customTasks', allTasks, id)) {
-    requirePremium(plan, 'customTasks');
+  const isRenamed = storedTask?.title !== fields.title;
+  const isCustom = isCustomAfterSave(storedTask, isRenamed);
+  if (exceedsCustomLimit(plan, 'customTasks', allTasks, { id, isRenamed })) {
+    throw new RefusalError({ code: 'premiumRequired', feature: 'customTasks' });
   }
   await db
     .insert(tasks)

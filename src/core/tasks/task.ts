@@ -15,8 +15,3 @@ export function isAvailableTo(task: Task, profileId: string): boolean {
 export function isScheduledOn(task: Task, day: Day): boolean {
   return task.weekdays.includes(getWeekday(day));
 }
-
-/** A new task is custom, and renaming a pack's task makes it custom. */
-export function isCustomAfterSave(storedTask: Task | undefined, title: string): boolean {
-  return !storedTask || storedTask.isCustom || storedTask.title !== title.trim();
-}

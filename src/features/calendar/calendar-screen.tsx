@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { hasFeature } from '@/core/plans/plan';
 import type { RuleConfig } from '@/core/rules/select-rule-set';
 import type { DayRange } from '@/core/time/day';
 import { AllowanceOffer } from '@/features/common/calendar/allowance-offer';
@@ -69,7 +70,7 @@ export function CalendarScreen(): ReactElement {
   if (!ruleConfigQuery.data) {
     return <PageFallback title="Calendar" query={ruleConfigQuery} />;
   }
-  return plan === 'premium' ? (
+  return hasFeature(plan, 'calendarExceptions') ? (
     <EditableCalendar ruleConfig={ruleConfigQuery.data} />
   ) : (
     <LockedCalendar ruleConfig={ruleConfigQuery.data} />

@@ -1,14 +1,12 @@
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import type { ReactElement } from 'react';
 
-import { formatCount } from '@/core/format/quantities';
-import { FREE_LIMITS } from '@/core/plans/plan';
 import { Banner } from '@/ui/components/banner';
 
-const NOUNS = { customTasks: 'task', customRewards: 'reward' };
+import { describeFreeLimit, LIMITED_ITEM_NOUNS } from './free-limits';
 
 interface CustomLimitBannerProps {
-  feature: keyof typeof NOUNS;
+  feature: 'customTasks' | 'customRewards';
   /** The stored task or reward, or `undefined` for a new one. */
   item: { isCustom: boolean } | undefined;
 }
@@ -24,12 +22,12 @@ function describeRemedy(noun: string, item: CustomLimitBannerProps['item']): str
 
 /** Says at the top of an editor that saving needs Premium, and what the free remedy is. */
 export function CustomLimitBanner({ feature, item }: CustomLimitBannerProps): ReactElement {
-  const noun = NOUNS[feature];
+  const noun = LIMITED_ITEM_NOUNS[feature];
   return (
     <Banner
       tone="warning"
       icon={LockSimpleIcon}
-      title={`Free includes ${formatCount(FREE_LIMITS[feature], noun)} of your own`}
+      title={describeFreeLimit(feature)}
       message={describeRemedy(noun, item)}
     />
   );

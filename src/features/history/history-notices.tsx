@@ -3,7 +3,7 @@ import { CrownIcon } from 'phosphor-react-native/src/icons/Crown';
 import type { ReactElement } from 'react';
 
 import { isPeriodAvailable } from '@/core/history/history-period';
-import { FREE_HISTORY_DAY_COUNT } from '@/core/plans/plan';
+import { FREE_HISTORY_DAY_COUNT, getHistoryStartDay } from '@/core/plans/plan';
 import { openPaywall } from '@/features/common/open-paywall';
 import { QueryView } from '@/features/common/query-view';
 import { useAppStatus } from '@/state/app-status';
@@ -56,11 +56,12 @@ export function EmptyHistory({ selection, onChange }: EmptyHistoryProps): ReactE
   );
 }
 
-/** Ends the list on the Free plan, once the family has any history. */
+/** Ends the list when the plan hides older entries. */
 export function OlderHistoryNotice(): ReactElement | null {
   const { plan, today } = useAppStatus();
   const { data: firstDay } = useFirstHistoryDay();
-  if (!firstDay || isPeriodAvailable('allTime', plan, today)) {
+  const startDay = getHistoryStartDay(plan, today);
+  if (!firstDay || !startDay || firstDay >= startDay) {
     return null;
   }
 

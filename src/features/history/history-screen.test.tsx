@@ -87,6 +87,18 @@ describe('History', () => {
     expect(app.getPathnameWithParams()).toBe('/parent/paywall?feature=history');
   });
 
+  it.each([
+    [14, false],
+    [15, true],
+  ])('mentions older history %i days after the first entry: %s', async (days, isExpected) => {
+    const family = await createReviewedFamily();
+    await family.advanceTime({ days });
+
+    await renderParentMode(family, '/parent/history');
+
+    expect(screen.queryByText('Older history is kept') !== null).toBe(isExpected);
+  });
+
   it('lists the undo of a review', async () => {
     await openHistory();
     await press(REVIEW_ROW_NAME);

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import type { HistoryFilter } from '@/core/history/history-filter';
 import { getPeriodRange, isPeriodAvailable } from '@/core/history/history-period';
 import type { HistoryRow } from '@/core/history/history-queries';
+import { hasFeature } from '@/core/plans/plan';
 import { ActivitySheet } from '@/features/common/activity/activity-sheet';
 import { LockButton } from '@/features/common/lock-button';
 import { openPaywall } from '@/features/common/open-paywall';
@@ -45,7 +46,9 @@ export function HistoryScreen(): ReactElement {
       <IconButton
         icon={ExportIcon}
         label="Export"
-        onPress={() => (plan === 'premium' ? setIsExportOpen(true) : openPaywall('exports'))}
+        onPress={() =>
+          hasFeature(plan, 'exports') ? setIsExportOpen(true) : openPaywall('exports')
+        }
       />
       <LockButton />
     </>

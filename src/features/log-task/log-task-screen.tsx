@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { type ReactElement, useState } from 'react';
 
+import { formatTaskValue } from '@/core/format/quantities';
 import { listLoggableDays } from '@/core/reports/log-task';
 import type { TaskProgress, TaskStatus } from '@/core/reports/member-tasks';
 import type { Task } from '@/core/tasks/task';
@@ -77,7 +78,7 @@ function TaskChoices({
           const rowProps = {
             leading: <PictureTile name={task.icon} />,
             title: task.title,
-            caption: `${task.valueMin} min${task.countable ? ' each' : ''}`,
+            caption: formatTaskValue(task),
           };
           return status === 'available' ? (
             <ButtonRow

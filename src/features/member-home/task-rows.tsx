@@ -6,6 +6,7 @@ import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { type ReactElement, useState } from 'react';
 
 import { formatList, joinCaption } from '@/core/format/phrases';
+import { formatTaskValue } from '@/core/format/quantities';
 import type { TaskProgress } from '@/core/reports/member-tasks';
 import { getFullValueMin, type Report } from '@/core/reports/report';
 import type { Day } from '@/core/time/day';
@@ -96,7 +97,7 @@ export function AvailableTaskRow({ progress }: { progress: TaskProgress }): Reac
       leading={<PictureTile name={task.icon} size={48} />}
       title={task.title}
       caption={joinCaption(
-        task.countable ? `+${task.valueMin} min each` : `+${task.valueMin} min`,
+        `+${formatTaskValue(task)}`,
         countedReports.length > 0 && `${task.dailyLimit - countedReports.length} more today`,
       )}
       trailing={<ActionLabel label="I did it" />}

@@ -1,18 +1,18 @@
-import { formatCount } from '@/core/format/quantities';
-import { FREE_HISTORY_DAY_COUNT, FREE_LIMITS, type PremiumFeature } from '@/core/plans/plan';
+import { FREE_HISTORY_DAY_COUNT, type PremiumFeature } from '@/core/plans/plan';
+import { describeFreeLimit } from '@/features/common/free-limits';
 
 /** Why the Paywall opened, and what the parent can do without paying. */
 export const PAYWALL_REASONS: Record<PremiumFeature, { title: string; message: string }> = {
   profiles: {
-    title: `Free includes ${formatCount(FREE_LIMITS.profiles, 'profile')}`,
+    title: describeFreeLimit('profiles'),
     message: 'The one you use now stays free, and nobody’s minutes are lost.',
   },
   customTasks: {
-    title: `Free includes ${formatCount(FREE_LIMITS.customTasks, 'task')} of your own`,
+    title: describeFreeLimit('customTasks'),
     message: 'Delete one to make room, or add ready-made tasks for free. Your draft is kept.',
   },
   customRewards: {
-    title: `Free includes ${formatCount(FREE_LIMITS.customRewards, 'reward')} of your own`,
+    title: describeFreeLimit('customRewards'),
     message: 'Delete one to make room, or add ready-made rewards for free. Your draft is kept.',
   },
   ruleSets: {

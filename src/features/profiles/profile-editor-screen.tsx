@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { isAtLimit } from '@/core/plans/plan';
+import { hasFeature, isAtLimit } from '@/core/plans/plan';
 import type { Profile } from '@/core/profiles/profile';
 import { saveProfile } from '@/core/profiles/profile-commands';
 import { type ProfileInput, profileSchema } from '@/core/profiles/profile-schema';
@@ -39,7 +39,7 @@ function ProfileEditor({ title, profiles, profileId }: ProfileEditorProps): Reac
     ({ id, archived }) => id !== profileId && !archived,
   ).length;
 
-  if (profile?.isReadOnly && plan === 'free') {
+  if (profile?.isReadOnly && !hasFeature(plan, 'profiles')) {
     return <ReadOnlyProfile profile={profile} />;
   }
   return (

@@ -1,8 +1,7 @@
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import type { ReactElement } from 'react';
 
-import { formatCount } from '@/core/format/quantities';
-import { FREE_LIMITS } from '@/core/plans/plan';
+import { describeFreeLimit } from '@/features/common/free-limits';
 import { Banner } from '@/ui/components/banner';
 
 export function ProfileLimitBanner({ message }: { message: string }): ReactElement {
@@ -10,7 +9,7 @@ export function ProfileLimitBanner({ message }: { message: string }): ReactEleme
     <Banner
       tone="warning"
       icon={LockSimpleIcon}
-      title={`Free includes ${formatCount(FREE_LIMITS.profiles, 'profile')}`}
+      title={describeFreeLimit('profiles')}
       message={message}
     />
   );

@@ -3,6 +3,7 @@ import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactElement } from 'react';
 
+import { hasFeature } from '@/core/plans/plan';
 import type { Profile } from '@/core/profiles/profile';
 import { unarchiveProfile } from '@/core/profiles/profile-commands';
 import { getLocalDay } from '@/core/time/day';
@@ -55,7 +56,7 @@ function ArchivedProfileRow({ profile }: { profile: Profile }): ReactElement {
   return (
     <ButtonRow
       title={profile.name}
-      caption={plan === 'free' ? 'Needs Premium' : undefined}
+      caption={!hasFeature(plan, 'profiles') ? 'Needs Premium' : undefined}
       leading={<Avatar profile={profile} size={AVATAR_SIZE} />}
       trailing={<ActionLabel label="Bring back" />}
       onPress={unarchiveAction.run}

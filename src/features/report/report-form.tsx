@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import { formatTaskValue } from '@/core/format/quantities';
 import { getFullValueMin } from '@/core/reports/report';
 import { resubmitReport, submitReport } from '@/core/reports/report-commands';
 import { pickReportPhoto } from '@/core/reports/report-draft';
@@ -44,7 +45,7 @@ function TaskHeading({ task }: { task: ReportedTask }): ReactElement {
       <Text variant="headline" align="center">
         {task.title}
       </Text>
-      {task.countable && <Tag label={`${task.valueMin} min each`} />}
+      {task.countable && <Tag label={formatTaskValue(task)} />}
     </Column>
   );
 }

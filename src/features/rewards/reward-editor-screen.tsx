@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { exceedsCustomLimit } from '@/core/plans/custom-items';
-import { isCustomAfterSave, type Reward, REWARD_KINDS } from '@/core/rewards/reward';
+import { type Reward, REWARD_KINDS } from '@/core/rewards/reward';
 import { deleteReward, saveReward } from '@/core/rewards/reward-commands';
 import {
   REWARD_COST_MIN_RANGE,
@@ -59,8 +59,10 @@ function RewardEditor({
   const { field: kind } = useController({ control, name: 'kind' });
   const { field: assignees } = useController({ control, name: 'assignedProfileIds' });
   const name = useWatch({ control, name: 'name' });
-  const needsPremium =
-    isCustomAfterSave(reward, name) && exceedsCustomLimit(plan, 'customRewards', rewards, rewardId);
+  const needsPremium = exceedsCustomLimit(plan, 'customRewards', rewards, {
+    id: rewardId,
+    isRenamed: reward?.name !== name.trim(),
+  });
 
   return (
     <EditorScreen

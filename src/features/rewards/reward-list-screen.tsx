@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import type { ReactElement } from 'react';
 
 import { joinCaption } from '@/core/format/phrases';
@@ -8,6 +7,7 @@ import type { Reward } from '@/core/rewards/reward';
 import { PlanTabScreen } from '@/features/common/plan-tab-screen';
 import { describeAssignees } from '@/features/common/profile-chips';
 import { QueryView } from '@/features/common/query-view';
+import { ReadOnlyTag } from '@/features/common/read-only-tag';
 import { useUsableProfiles } from '@/state/profiles';
 import { useRewards } from '@/state/rewards';
 import { ListCard } from '@/ui/components/card';
@@ -16,7 +16,6 @@ import { ButtonRow } from '@/ui/components/list-row';
 import { Minutes } from '@/ui/components/minutes';
 import { PictureTile } from '@/ui/components/picture-tile';
 import { PromoRow } from '@/ui/components/promo-row';
-import { Tag } from '@/ui/components/tag';
 import { Mascot } from '@/ui/illustrations/mascot';
 
 import { REWARD_KIND_LABELS } from './reward-kinds';
@@ -58,13 +57,7 @@ function RewardList({ rewards }: { rewards: Reward[] }): ReactElement {
                 REWARD_KIND_LABELS[reward.kind],
                 describeAssignees(reward.assignedProfileIds, profiles),
               )}
-              trailing={
-                reward.isReadOnly ? (
-                  <Tag label="Read-only" icon={LockSimpleIcon} tint="neutral" />
-                ) : (
-                  <Minutes value={reward.costMin} />
-                )
-              }
+              trailing={reward.isReadOnly ? <ReadOnlyTag /> : <Minutes value={reward.costMin} />}
               onPress={() => router.navigate(`/parent/reward?rewardId=${reward.id}`)}
             />
           ))}

@@ -57,3 +57,14 @@ describe('a parent’s reward list', () => {
     expect(screen.getByRole('button', { name: /Extra bedtime story/ })).toBeOnTheScreen();
   });
 });
+
+it('marks the rewards above the Free limit as read-only after a downgrade', async () => {
+  const family = await createTestFamily({ plan: 'premium' });
+  await family.addReward({ name: 'Bake together' });
+  await family.addReward({ name: 'Pancakes' });
+  await family.setPlan('free');
+
+  await renderParentMode(family, '/parent/plan/rewards');
+
+  expect(screen.getByRole('button', { name: /Read-only/ })).toHaveTextContent(/Pancakes/);
+});

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import type { ReactElement } from 'react';
 
+import { hasFeature } from '@/core/plans/plan';
 import type { DayType, RuleSet } from '@/core/rules/rule-set';
 import { DAY_TYPE_TILES } from '@/features/common/calendar/day-type-tiles';
 import { openPaywall } from '@/features/common/open-paywall';
@@ -61,7 +62,7 @@ function AddOptionRow({ option, ruleSets, onPress }: AddOptionRowProps): ReactEl
     <ButtonRow
       {...rowProps}
       caption={existsForFamily ? 'Already set for everyone. Add one child’s own.' : caption}
-      trailing={plan === 'free' && <Tag label="Premium" tint="yellow" />}
+      trailing={!hasFeature(plan, 'ruleSets') && <Tag label="Premium" tint="yellow" />}
       onPress={onPress}
     />
   );
@@ -79,7 +80,7 @@ export function AddRulesSheet({ ruleSets, onClose }: AddRulesSheetProps): ReactE
 
   function addRuleSet(dayType: DayType): void {
     onClose();
-    if (plan === 'free') {
+    if (!hasFeature(plan, 'ruleSets')) {
       openPaywall('ruleSets');
     } else {
       router.navigate(`/parent/rule-set?dayType=${dayType}`);

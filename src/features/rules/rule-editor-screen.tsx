@@ -3,6 +3,7 @@ import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { hasFeature } from '@/core/plans/plan';
 import { DAY_TYPES, type DayType, isFamilyDefault } from '@/core/rules/rule-set';
 import { deleteRuleSet, saveRuleSet } from '@/core/rules/rule-set-commands';
 import { type RuleSetInput, ruleSetSchema } from '@/core/rules/rule-set-schema';
@@ -66,7 +67,7 @@ function RuleEditor({ ruleConfig, ruleSetId, draftDayType }: RuleEditorProps): R
           : undefined
       }
     >
-      {plan === 'free' && !isFamilyDefault(defaultValues) && (
+      {!hasFeature(plan, 'ruleSets') && !isFamilyDefault(defaultValues) && (
         <Banner
           tone="warning"
           icon={LockSimpleIcon}
@@ -77,7 +78,9 @@ function RuleEditor({ ruleConfig, ruleSetId, draftDayType }: RuleEditorProps): R
       {isScopeFirst && scopeFields}
       <DayRulesFields
         form={form}
-        hasOtherRuleSets={plan === 'premium' && ruleSets.some(({ id }) => id !== ruleSetId)}
+        hasOtherRuleSets={
+          hasFeature(plan, 'ruleSets') && ruleSets.some(({ id }) => id !== ruleSetId)
+        }
       />
       {!isScopeFirst && scopeFields}
     </EditorScreen>

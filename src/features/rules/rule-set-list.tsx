@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
-import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { type ReactElement, useState } from 'react';
 
 import { joinCaption } from '@/core/format/phrases';
+import { hasFeature } from '@/core/plans/plan';
 import type { Profile } from '@/core/profiles/profile';
 import type { RuleSet } from '@/core/rules/rule-set';
 import { type RuleConfig, selectRuleSet } from '@/core/rules/select-rule-set';
 import { describeOwner, RuleSetTile } from '@/features/common/calendar/rule-set-display';
+import { ReadOnlyTag } from '@/features/common/read-only-tag';
 import { useAppStatus, useDateFormatter } from '@/state/app-status';
 import { useUsableProfiles } from '@/state/profiles';
 import { ActionLabel } from '@/ui/components/action-label';
@@ -14,7 +15,6 @@ import { Banner } from '@/ui/components/banner';
 import { ListCard } from '@/ui/components/card';
 import { ButtonRow } from '@/ui/components/list-row';
 import { Minutes } from '@/ui/components/minutes';
-import { Tag } from '@/ui/components/tag';
 import { Section } from '@/ui/layout/section';
 
 import { ReadOnlyRulesSheet } from './read-only-rules-sheet';
@@ -58,7 +58,7 @@ interface InactiveRuleSetsProps {
 }
 
 function InactiveRuleSets({ ruleSets, ruleConfig }: InactiveRuleSetsProps): ReactElement {
-  const isReadOnly = useAppStatus().plan === 'free';
+  const isReadOnly = !hasFeature(useAppStatus().plan, 'ruleSets');
   const dateFormatter = useDateFormatter();
   const usableProfiles = useUsableProfiles();
   const [viewedRuleSet, setViewedRuleSet] = useState<RuleSet | null>(null);
@@ -75,13 +75,7 @@ function InactiveRuleSets({ ruleSets, ruleConfig }: InactiveRuleSetsProps): Reac
               describeDays(ruleSet, dateFormatter),
               describeOwner(ruleSet, usableProfiles),
             )}
-            trailing={
-              isReadOnly ? (
-                <Tag label="Read-only" icon={LockSimpleIcon} tint="neutral" />
-              ) : (
-                <Minutes value={ruleSet.allowanceMin} />
-              )
-            }
+            trailing={isReadOnly ? <ReadOnlyTag /> : <Minutes value={ruleSet.allowanceMin} />}
             onPress={() => (isReadOnly ? setViewedRuleSet(ruleSet) : openEditor(ruleSet))}
           />
         ))}
@@ -115,9 +109,10 @@ export function RuleSetList({ ruleConfig }: { ruleConfig: RuleConfig }): ReactEl
   return (
     <>
       <Section title="In use today">
-        {plan === 'premium' && ruleConfig.exceptionsByDay.get(today)?.noAllowance && (
-          <Banner message="The calendar marks today as “No allowance”." />
-        )}
+        {hasFeature(plan, 'calendarExceptions') &&
+          ruleConfig.exceptionsByDay.get(today)?.noAllowance && (
+            <Banner message="The calendar marks today as “No allowance”." />
+          )}
         {activeUsages.map((usage) => (
           <ActiveRuleSetCard key={usage.ruleSet.id} {...usage} />
         ))}

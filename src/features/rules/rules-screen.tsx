@@ -3,6 +3,7 @@ import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { type ReactElement, useState } from 'react';
 
 import { formatCount } from '@/core/format/quantities';
+import { hasFeature } from '@/core/plans/plan';
 import { listExceptionRanges } from '@/core/rules/exception-ranges';
 import type { RuleConfig } from '@/core/rules/select-rule-set';
 import { AllowanceOffer } from '@/features/common/calendar/allowance-offer';
@@ -25,7 +26,8 @@ import { RuleSetList } from './rule-set-list';
 import { WeekendDaysRow } from './weekend-days-row';
 
 function CalendarSection({ ruleConfig }: { ruleConfig: RuleConfig }): ReactElement {
-  const isPremium = useAppStatus().plan === 'premium';
+  const { plan } = useAppStatus();
+  const hasRuleSets = hasFeature(plan, 'ruleSets');
   const exceptionCount = listExceptionRanges(ruleConfig).length;
 
   return (
@@ -37,12 +39,14 @@ function CalendarSection({ ruleConfig }: { ruleConfig: RuleConfig }): ReactEleme
           caption={
             exceptionCount === 0 ? 'Change single days' : formatCount(exceptionCount, 'exception')
           }
-          trailing={!isPremium && <Tag label="Premium" tint="yellow" />}
+          trailing={
+            !hasFeature(plan, 'calendarExceptions') && <Tag label="Premium" tint="yellow" />
+          }
           onPress={() => router.navigate('/parent/calendar')}
         />
-        {isPremium && <WeekendDaysRow />}
+        {hasRuleSets && <WeekendDaysRow />}
       </ListCard>
-      {isPremium ? (
+      {hasRuleSets ? (
         <Text variant="caption" color="textSecondary">
           The calendar comes first, then special days, then weekday or weekend rules. Everyday rules
           cover the rest.

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { COLOR_SCHEME_SETTINGS, THEME_NAMES } from '@/core/family/appearance';
 import { updateSettings } from '@/core/family/family-commands';
 import type { Settings } from '@/core/family/family-schema';
-import { isThemeAvailable } from '@/core/plans/plan';
+import { hasFeature, isThemeAvailable } from '@/core/plans/plan';
 import { useAction } from '@/features/common/use-action';
 import { useAppStatus, useFamily } from '@/state/app-status';
 import { useCore } from '@/state/core';
@@ -45,7 +45,7 @@ export function AppearanceScreen(): ReactElement {
         />
       </Section>
       <Section title="Theme">
-        {plan === 'free' && <Banner message={freePlanMessage} />}
+        {!hasFeature(plan, 'themes') && <Banner message={freePlanMessage} />}
         <Column role="radiogroup" aria-label="Theme">
           <Grid minCellWidth={130} maxColumnCount={3}>
             {THEME_NAMES.map((theme) => (

@@ -8,6 +8,7 @@ import {
   selectChartTasks,
 } from '@/core/exports/task-chart';
 import { formatCount } from '@/core/format/quantities';
+import { hasFeature } from '@/core/plans/plan';
 import type { Task } from '@/core/tasks/task';
 import { openPaywall } from '@/features/common/open-paywall';
 import { ProfileChips } from '@/features/common/profile-chips';
@@ -99,7 +100,7 @@ export function TaskChartScreen(): ReactElement {
   const { plan } = useAppStatus();
   const tasksQuery = useTasks();
 
-  if (plan !== 'premium') {
+  if (!hasFeature(plan, 'exports')) {
     return (
       <PageScreen title={SCREEN_TITLE}>
         <EmptyState

@@ -51,3 +51,28 @@ describe('Task Editor', () => {
     expect(await family.runQuery(listTasks)).toEqual([]);
   });
 });
+
+describe('six custom tasks after a downgrade', () => {
+  async function openTaskList() {
+    const family = await createTestFamily({ plan: 'premium' });
+    for (const title of ['Dress', 'Read', 'Sweep', 'Water', 'Pack', 'Dust']) {
+      await family.addTask({ title });
+    }
+    await family.setPlan('free');
+    await renderParentMode(family, '/parent/plan/tasks');
+  }
+
+  it('marks the newest task as read-only', async () => {
+    await openTaskList();
+
+    expect(screen.getByRole('button', { name: /Read-only/ })).toHaveTextContent(/Dust/);
+  });
+
+  it('states the limit in the form of a new task', async () => {
+    await openTaskList();
+
+    await press('Add task');
+
+    expect(screen.getByText('Free includes 5 tasks of your own')).toBeOnTheScreen();
+  });
+});

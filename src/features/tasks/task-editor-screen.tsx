@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { exceedsCustomLimit } from '@/core/plans/custom-items';
-import { isCustomAfterSave, type Task } from '@/core/tasks/task';
+import type { Task } from '@/core/tasks/task';
 import { deleteTask, saveTask } from '@/core/tasks/task-commands';
 import {
   DAILY_LIMIT_RANGE,
@@ -59,8 +59,10 @@ function TaskEditor({
   const { control } = form;
   const { field: icon } = useController({ control, name: 'icon' });
   const [taskTitle, countable] = useWatch({ control, name: ['title', 'countable'] });
-  const needsPremium =
-    isCustomAfterSave(task, taskTitle) && exceedsCustomLimit(plan, 'customTasks', tasks, taskId);
+  const needsPremium = exceedsCustomLimit(plan, 'customTasks', tasks, {
+    id: taskId,
+    isRenamed: task?.title !== taskTitle.trim(),
+  });
 
   return (
     <EditorScreen

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 import type { ReactElement } from 'react';
 
@@ -9,6 +8,7 @@ import type { Task } from '@/core/tasks/task';
 import { PlanTabScreen } from '@/features/common/plan-tab-screen';
 import { describeAssignees } from '@/features/common/profile-chips';
 import { QueryView } from '@/features/common/query-view';
+import { ReadOnlyTag } from '@/features/common/read-only-tag';
 import { groupByTimeOfDay } from '@/features/common/time-of-day';
 import { useDateFormatter } from '@/state/app-status';
 import { useUsableProfiles } from '@/state/profiles';
@@ -31,7 +31,7 @@ function openPacks(): void {
 
 function TaskValue({ task }: { task: Task }): ReactElement {
   if (task.isReadOnly) {
-    return <Tag label="Read-only" icon={LockSimpleIcon} tint="neutral" />;
+    return <ReadOnlyTag />;
   }
   return task.active ? (
     <Minutes value={task.valueMin} />
