@@ -3,10 +3,8 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
 import type { ReactElement } from 'react';
 
-import { updateSettings } from '@/core/family/family-commands';
 import type { SetupProgress } from '@/core/family/setup-progress';
-import { useAction } from '@/features/common/use-action';
-import { useCore } from '@/state/core';
+import { useSettingsAction } from '@/features/common/use-settings-action';
 import { useParentMode } from '@/state/parent-mode';
 import { Button } from '@/ui/components/button';
 import { LinkButton } from '@/ui/components/link-button';
@@ -58,9 +56,8 @@ export function isSetupComplete(progress: SetupProgress): boolean {
 
 export function SetupChecklist({ progress }: { progress: SetupProgress }): ReactElement {
   const { colors } = useTheme();
-  const { runCommand } = useCore();
   const { lock } = useParentMode();
-  const dismissAction = useAction(() => runCommand(updateSettings, { checklistDismissed: true }));
+  const settingsAction = useSettingsAction();
   const nextStep = STEPS.find(({ key }) => !progress[key]);
   const openStep = ({ href }: SetupStep): void => (href ? router.navigate(href) : lock());
 
@@ -70,7 +67,12 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }): React
         <Text variant="heading" color="onSummary" role="heading">
           Let’s get started
         </Text>
-        <LinkButton label="Hide" color="onSummary" isUnderlined onPress={dismissAction.run} />
+        <LinkButton
+          label="Hide"
+          color="onSummary"
+          isUnderlined
+          onPress={() => settingsAction.run({ checklistDismissed: true })}
+        />
       </Row>
       <Column>
         {STEPS.map((step) => (

@@ -3,14 +3,12 @@ import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { type ReactElement, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { updateSettings } from '@/core/family/family-commands';
 import { formatCount } from '@/core/format/quantities';
 import { countPendingReviews } from '@/core/reports/review-queue';
 import { LockButton } from '@/features/common/lock-button';
 import { QueryView } from '@/features/common/query-view';
-import { useAction } from '@/features/common/use-action';
+import { useSettingsAction } from '@/features/common/use-settings-action';
 import { useFamily } from '@/state/app-status';
-import { useCore } from '@/state/core';
 import { usePendingReviewCount, useReviewQueue } from '@/state/reports';
 import { Banner } from '@/ui/components/banner';
 import { ListCard } from '@/ui/components/card';
@@ -22,11 +20,8 @@ import { ReviewList } from './review-list';
 import { UnawardedReports } from './unawarded-reports';
 
 function StraightToTodaySwitch(): ReactElement {
-  const { runCommand } = useCore();
   const family = useFamily();
-  const changeAction = useAction((straightToToday: boolean) =>
-    runCommand(updateSettings, { straightToToday }),
-  );
+  const settingsAction = useSettingsAction();
 
   return (
     <ListCard>
@@ -34,7 +29,7 @@ function StraightToTodaySwitch(): ReactElement {
         title="Straight to today"
         caption="Approved minutes can be used at once, as far as they fit"
         value={family.straightToToday}
-        onChange={changeAction.run}
+        onChange={(straightToToday) => settingsAction.run({ straightToToday })}
       />
     </ListCard>
   );

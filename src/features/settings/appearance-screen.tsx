@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { COLOR_SCHEME_SETTINGS, THEME_NAMES } from '@/core/family/appearance';
-import { updateSettings } from '@/core/family/family-commands';
-import type { Settings } from '@/core/family/family-schema';
 import { hasFeature, isThemeAvailable } from '@/core/plans/plan';
-import { useAction } from '@/features/common/use-action';
+import { useSettingsAction } from '@/features/common/use-settings-action';
 import { useAppStatus, useFamily } from '@/state/app-status';
-import { useCore } from '@/state/core';
 import { Banner } from '@/ui/components/banner';
 import { SegmentedControl } from '@/ui/forms/segmented-control';
 import { Grid } from '@/ui/layout/grid';
@@ -23,12 +20,9 @@ const COLOR_SCHEME_OPTIONS = COLOR_SCHEME_SETTINGS.map((value) => ({
 }));
 
 export function AppearanceScreen(): ReactElement {
-  const { runCommand } = useCore();
   const { plan, themeName } = useAppStatus();
   const family = useFamily();
-  const updateAction = useAction((changes: Partial<Settings>) =>
-    runCommand(updateSettings, changes),
-  );
+  const settingsAction = useSettingsAction();
   const freePlanMessage =
     family.theme === themeName
       ? 'The locked themes are part of Premium.'
@@ -41,7 +35,7 @@ export function AppearanceScreen(): ReactElement {
           label="Light or dark"
           options={COLOR_SCHEME_OPTIONS}
           value={family.colorScheme}
-          onChange={(colorScheme) => updateAction.run({ colorScheme })}
+          onChange={(colorScheme) => settingsAction.run({ colorScheme })}
         />
       </Section>
       <Section title="Theme">
@@ -54,7 +48,7 @@ export function AppearanceScreen(): ReactElement {
                 name={theme}
                 isSelected={theme === themeName}
                 isLocked={!isThemeAvailable(plan, theme)}
-                onPress={() => updateAction.run({ theme })}
+                onPress={() => settingsAction.run({ theme })}
               />
             ))}
           </Grid>

@@ -4,11 +4,11 @@ import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
 import { TrayIcon } from 'phosphor-react-native/src/icons/Tray';
 import type { ReactElement } from 'react';
 
-import { updateSettings } from '@/core/family/family-commands';
 import type { Settings } from '@/core/family/family-schema';
 import { rescheduleTimerNotifications, TIMER_WARNING_MIN } from '@/core/timer/timer-notifications';
 import { AlertBanner } from '@/features/common/alert-banner';
 import { useAction } from '@/features/common/use-action';
+import { useSettingsAction } from '@/features/common/use-settings-action';
 import { useFamily } from '@/state/app-status';
 import { useCore } from '@/state/core';
 import { useAlertStatus } from '@/state/notifications';
@@ -51,12 +51,10 @@ export function NotificationsScreen(): ReactElement {
     // A timer that started without permission has no notification yet.
     await runCommand(rescheduleTimerNotifications);
   });
-  const updateAction = useAction((changes: Partial<Settings>) =>
-    runCommand(updateSettings, changes),
-  );
+  const settingsAction = useSettingsAction();
 
   function toggleAlert(isOn: boolean, changes: Partial<Settings>): void {
-    updateAction.run(changes);
+    settingsAction.run(changes);
     if (isOn && status?.permission === 'undetermined') {
       permissionAction.run();
     }
@@ -94,7 +92,7 @@ export function NotificationsScreen(): ReactElement {
         {reviewReminderHour !== null && (
           <ReminderHourRow
             value={reviewReminderHour}
-            onChange={(hour) => updateAction.run({ reviewReminderHour: hour })}
+            onChange={(hour) => settingsAction.run({ reviewReminderHour: hour })}
           />
         )}
       </SettingsGroup>

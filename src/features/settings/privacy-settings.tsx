@@ -2,20 +2,15 @@ import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import type { ReactElement } from 'react';
 
-import { updateSettings } from '@/core/family/family-commands';
-import { useAction } from '@/features/common/use-action';
+import { useSettingsAction } from '@/features/common/use-settings-action';
 import { useFamily } from '@/state/app-status';
-import { useCore } from '@/state/core';
 import { SwitchRow } from '@/ui/forms/switch-row';
 
 import { LinkRow, SettingIcon, SettingsGroup } from './settings-group';
 
 export function PrivacySettings(): ReactElement {
-  const { runCommand } = useCore();
   const family = useFamily();
-  const analyticsAction = useAction((analyticsOptIn: boolean) =>
-    runCommand(updateSettings, { analyticsOptIn }),
-  );
+  const settingsAction = useSettingsAction();
 
   return (
     <SettingsGroup
@@ -32,7 +27,7 @@ export function PrivacySettings(): ReactElement {
         title="Subscription analytics"
         leading={<SettingIcon icon={ChartBarIcon} tint="green" />}
         value={family.analyticsOptIn}
-        onChange={analyticsAction.run}
+        onChange={(analyticsOptIn) => settingsAction.run({ analyticsOptIn })}
       />
     </SettingsGroup>
   );
