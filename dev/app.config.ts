@@ -15,6 +15,6 @@ export default function createDevConfig({ projectRoot }: ConfigContext): ExpoCon
     userInterfaceStyle,
     extra,
     platforms: ['ios', 'android', 'web'],
-    web: { bundler: 'metro', output: 'single', favicon: '../assets/icon.png' },
+    web: { bundler: 'metro', output: 'single', favicon: join(projectRoot, '../assets/icon.png') },
   };
 }

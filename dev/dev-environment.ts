@@ -66,6 +66,9 @@ async function applyOptions(
   if (options.approvePurchase !== undefined) {
     await billing.approvePendingPurchase();
   }
+  if (options.refundPurchase !== undefined) {
+    await billing.clearPurchases();
+  }
   if (options.billing) {
     await devStorage.setItem(BILLING_MODE_KEY, options.billing);
   }

@@ -19,6 +19,10 @@ interface ScheduledNotification extends LocalNotification {
   dueAt: number;
 }
 
+interface BrowserNotifications extends NotificationService {
+  deliverDueNotifications: () => Promise<void>;
+}
+
 function calculateDueAt(trigger: NotificationTrigger, nowAt: number): number {
   const now = dayjs(nowAt);
   if (trigger.kind === 'delay') {
@@ -32,7 +36,7 @@ function calculateDueAt(trigger: NotificationTrigger, nowAt: number): number {
 export function createBrowserNotifications(
   clock: Clock,
   devStorage: KeyValueStorage,
-): NotificationService {
+): BrowserNotifications {
   const store = createStore('notifications', 'scheduled');
   const tapListeners = new Set<(target: NotificationTarget) => void>();
 
@@ -60,6 +64,7 @@ export function createBrowserNotifications(
   setInterval(() => void deliverDueNotifications(), POLL_INTERVAL_MS);
 
   return {
+    deliverDueNotifications,
     getPermission: async () =>
       (await devStorage.getItem(PERMISSION_KEY)) === 'granted' ? 'granted' : 'undetermined',
     async requestPermission() {

@@ -5,9 +5,12 @@ import { crypto } from '@/platform/crypto';
 import { pickImage } from '@/platform/image-picker';
 import { encodePhoto } from '@/platform/photo-encoding';
 
+/** Playwright's storage state serializes a typed array, but not a Blob. */
+type StoredPhoto = Uint8Array<ArrayBuffer>;
+
 /** Picks and resizes with the phone's libraries, and keeps the photos in IndexedDB. */
 export function createBrowserPhotos(): PhotoService {
-  const store = createStore('photos', 'blobs');
+  const store = createStore('photoFiles', 'bytes');
 
   return {
     async pickPhoto(source) {
@@ -17,29 +20,24 @@ export function createBrowserPhotos(): PhotoService {
       }
       const fileName = `${crypto.createUuid()}.jpg`;
       const response = await fetch(await encodePhoto(result.uri));
-      await set(fileName, await response.blob(), store);
+      await set(fileName, new Uint8Array(await response.arrayBuffer()), store);
       return { status: 'saved', fileName };
     },
 
     recoverPendingPhoto: async () => null,
 
     async getPhotoUri(fileName) {
-      const blob = await get<Blob>(fileName, store);
-      return blob ? URL.createObjectURL(blob) : null;
+      const bytes = await get<StoredPhoto>(fileName, store);
+      return bytes ? URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' })) : null;
     },
 
     async listPhotos() {
-      const storedEntries = await entries<string, Blob>(store);
-      return storedEntries.map(([fileName, blob]) => ({ fileName, sizeBytes: blob.size }));
+      const storedEntries = await entries<string, StoredPhoto>(store);
+      return storedEntries.map(([fileName, bytes]) => ({ fileName, sizeBytes: bytes.length }));
     },
 
-    async readPhoto(fileName) {
-      const blob = await get<Blob>(fileName, store);
-      return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
-    },
-
-    writePhoto: (fileName, bytes) =>
-      set(fileName, new Blob([bytes.slice()], { type: 'image/jpeg' }), store),
+    readPhoto: async (fileName) => (await get<StoredPhoto>(fileName, store)) ?? null,
+    writePhoto: (fileName, bytes) => set(fileName, bytes.slice(), store),
     deletePhoto: (fileName) => del(fileName, store),
     deleteAllPhotos: () => clear(store),
   };

@@ -28,11 +28,13 @@ function consumeUrlOptions(): DevOptions {
   return options;
 }
 
-function exposeControls(controls: DevControls): void {
+function exposeControls(controls: DevControls, deliverDueNotifications: () => Promise<void>): void {
   window.pocketThyme = {
     ...controls,
     async advanceClock(minutes) {
       await controls.advanceClock(minutes);
+      // A phone delivers these while the app is away, and the app cancels any that are overdue.
+      await deliverDueNotifications();
       // AppState reports this as a return to the foreground, where the app reads the clock again.
       document.dispatchEvent(new Event('visibilitychange'));
     },
@@ -44,11 +46,12 @@ export function setUpBrowser(): Services {
   const devStorage = createBrowserDevStorage();
   const clock = createDevClock(expoServices.clock, devStorage);
   const exportDirectory: ExportDirectory = new Map();
+  const notifications = createBrowserNotifications(clock, devStorage);
   const browserServices = {
     ...expoServices,
     deviceSettings: browserDeviceSettings,
     files: createBrowserFiles(exportDirectory),
-    notifications: createBrowserNotifications(clock, devStorage),
+    notifications,
     photos: createBrowserPhotos(),
     sharing: createBrowserSharing(exportDirectory),
     sqlStorage: browserSqlStorage,
@@ -59,6 +62,6 @@ export function setUpBrowser(): Services {
   );
 
   installPolyfills();
-  exposeControls(controls);
+  exposeControls(controls, notifications.deliverDueNotifications);
   return services;
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { BILLING_MODES } from '../FakeBilling';
 import { SAMPLE_NAMES } from '../samples/load-sample';
@@ -20,12 +20,14 @@ const devOptionsSchema = z.object({
   billing: z.enum(BILLING_MODES).optional(),
   /** Completes the purchase that was made with `billing=pending`. */
   approvePurchase: z.string().optional(),
+  /** Removes the store's subscription, so that a Premium family is downgraded. */
+  refundPurchase: z.string().optional(),
   /** Applies until the next launch. */
   deny: z
     .string()
-    .transform((names) => names.split(','))
-    .pipe(z.array(z.enum(PERMISSION_NAMES)))
-    .default([]),
+    .optional()
+    .transform((names) => names?.split(',') ?? [])
+    .pipe(z.array(z.enum(PERMISSION_NAMES))),
   /** Applies until the next launch. */
   fault: z.enum(FAULT_NAMES).optional(),
 });
@@ -40,13 +42,17 @@ export const ONE_SHOT_PARAMETERS: (keyof DevOptions)[] = [
   'advanceMin',
   'billing',
   'approvePurchase',
+  'refundPurchase',
 ];
 
 /** Parses a URL query such as `sample=free&deny=camera`, ignoring the app's own parameters. */
 export function parseDevOptions(query: string): DevOptions {
   const result = devOptionsSchema.safeParse(Object.fromEntries(new URLSearchParams(query)));
   if (!result.success) {
-    throw new Error(`Invalid dev options "${query}":\n${z.prettifyError(result.error)}`);
+    const issueLines = result.error.issues.map(
+      ({ message, path }) => `${message} at ${path.join('.')}`,
+    );
+    throw new Error(`Invalid dev options "${query}":\n${issueLines.join('\n')}`);
   }
   return result.data;
 }
