@@ -20,6 +20,9 @@ export interface HistoryPage {
   nextCursor: HistoryCursor | null;
 }
 
+/** Bounds the search of `listRecentRows` when fewer than `rowCount` entries match. */
+const RECENT_ENTRY_COUNT = 5000;
+
 const { id, refId, ...rowColumns } = getTableColumns(ledgerEntries);
 
 /** Lists up to `pageSize` rows after `cursor`, newest first. */
@@ -63,11 +66,12 @@ export async function listRecentRows(
   rowCount: number,
 ): Promise<HistoryRow[]> {
   const condition = buildHistoryCondition(filter, await getVisibleRange(context, filter.range));
+  const isRecent = sql`sequence > (SELECT max(sequence) FROM ${ledgerEntries}) - ${RECENT_ENTRY_COUNT}`;
   // Without `iif`, SQLite would read the whole range through an index on `day` and then sort it.
   const rows = await context.db
     .select(rowColumns)
     .from(ledgerEntries)
-    .where(sql`iif(${condition}, 1, 0) = 1`)
+    .where(and(isRecent, sql`iif(${condition}, 1, 0) = 1`))
     .orderBy(desc(ledgerEntries.sequence))
     .limit(rowCount);
   return rows.map((row) => ({ ...row, day: getActualDay(row, context.timeZone) }));

@@ -1,4 +1,4 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
 import type { Context } from '@/core/context';
 import { ledgerEntries } from '@/core/database/schema';
@@ -27,15 +27,16 @@ export function buildReversal(entry: LedgerEntry): NewLedgerEntry {
 }
 
 async function hasExpiryAfter({ db }: Context, entry: LedgerEntry): Promise<boolean> {
-  const expiryCount = await db.$count(
-    ledgerEntries,
-    and(
-      gt(ledgerEntries.sequence, entry.sequence),
-      eq(ledgerEntries.profileId, entry.profileId),
-      eq(ledgerEntries.type, 'expire'),
-    ),
+  const isExpiry = and(
+    eq(ledgerEntries.profileId, entry.profileId),
+    eq(ledgerEntries.type, 'expire'),
   );
-  return expiryCount > 0;
+  // With `isExpiry` in the WHERE clause, SQLite would read the whole history through an index.
+  const [row] = await db
+    .select({ expiryCount: sql<number>`count(*) FILTER (WHERE ${isExpiry})` })
+    .from(ledgerEntries)
+    .where(gt(ledgerEntries.sequence, entry.sequence));
+  return Boolean(row?.expiryCount);
 }
 
 /** Undoes `entries`, newest first, by appending them again with the opposite sign. */
