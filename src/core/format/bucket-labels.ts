@@ -5,3 +5,10 @@ export const BUCKET_LABELS: Record<Bucket, string> = {
   bank: 'Bank',
   reserved: 'Reserved',
 };
+
+/** The buckets inside a sentence, after "to" or "from". */
+export const BUCKET_PHRASES: Record<Bucket, string> = {
+  today: 'today',
+  bank: 'the bank',
+  reserved: 'reserved',
+};

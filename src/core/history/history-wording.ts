@@ -1,4 +1,4 @@
-import { BUCKET_LABELS } from '@/core/format/bucket-labels';
+import { BUCKET_LABELS, BUCKET_PHRASES } from '@/core/format/bucket-labels';
 import type { DateFormatter } from '@/core/format/date-formatter';
 import { formatSigned } from '@/core/format/quantities';
 import type { Bucket } from '@/core/ledger/ledger-entry';
@@ -25,7 +25,7 @@ interface RowWording {
 }
 
 const BUCKET_NAMES: Record<Audience, Record<Bucket, string>> = {
-  parent: { today: 'today', bank: 'the bank', reserved: 'reserved' },
+  parent: BUCKET_PHRASES,
   member: { today: 'today', bank: 'your bank', reserved: 'your reserved minutes' },
 };
 

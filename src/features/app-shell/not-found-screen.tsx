@@ -15,7 +15,7 @@ export function NotFoundScreen(): ReactElement {
     <MessageScreen
       illustration="notFound"
       title="Nothing here"
-      message="That link doesn’t lead anywhere in Pocket Thyme."
+      message="That link doesn’t lead anywhere."
       action={{
         label: 'Go to the start',
         onPress: () => router.dismissTo(family ? modePath : '/onboarding'),

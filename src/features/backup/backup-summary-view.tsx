@@ -61,7 +61,7 @@ export function BackupSummaryView({ summary }: { summary: BackupSummary }): Reac
     <>
       <SummaryCard>
         <Column gap="xxs">
-          <Text variant="overline" color="accent">
+          <Text variant="overline" color="onSummaryAccent">
             Saved {formatBackupDate(summary.createdAt)}
           </Text>
           <Text variant="headline" role="heading" color="onSummary">

@@ -44,7 +44,7 @@ function UsageCard({ usage }: { usage: PhotoUsage }): ReactElement {
   return (
     <SummaryCard accessible>
       <Column>
-        <Text variant="overline" color="accent">
+        <Text variant="overline" color="onSummaryAccent">
           Space used
         </Text>
         <Text variant="amount" color="onSummary">

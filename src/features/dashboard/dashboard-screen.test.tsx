@@ -67,7 +67,7 @@ describe('the transfer sheet', () => {
     await openTransferSheet();
 
     await press('Adjust', 'radio');
-    await press('Add 10 min to bank');
+    await press('Add 10 min to the bank');
 
     expect(screen.getByRole('alert')).toBeOnTheScreen();
   });
@@ -85,7 +85,7 @@ describe('the transfer sheet', () => {
     await openTransferSheet();
     await press('Adjust', 'radio');
     await enterText('Reason', 'Helped Grandma');
-    await press('Add 10 min to bank');
+    await press('Add 10 min to the bank');
     expect(screen.getByLabelText('Bank, 70 min')).toBeOnTheScreen();
 
     await press('Undo');

@@ -42,7 +42,7 @@ function StatusLines({ summary }: { summary: ProfileSummary }): ReactElement {
           ? 'Minutes are kept'
           : joinCaption(
               describeStreak(streak.current),
-              pendingCount > 0 && `${pendingCount} waiting`,
+              pendingCount > 0 && `${pendingCount}\u00a0waiting`,
             )}
       </Text>
       {timerSession && isActiveSession(timerSession) && (

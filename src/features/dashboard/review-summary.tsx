@@ -13,14 +13,13 @@ import { spacing } from '@/ui/theme/tokens';
 
 const CONTENT_HEIGHT = 62;
 
+/** Splits a mixed queue by kind. Otherwise it names the senders, since the count is in the title. */
 function describeQueue({ reports, rewardRequests }: ReviewQueue): string {
-  const counts = [
-    { count: reports.length, noun: 'task' },
-    { count: rewardRequests.length, noun: 'reward' },
-  ];
-  return formatList(
-    counts.filter(({ count }) => count > 0).map(({ count, noun }) => formatCount(count, noun)),
-  );
+  if (reports.length > 0 && rewardRequests.length > 0) {
+    return `${formatCount(reports.length, 'task')} and ${formatCount(rewardRequests.length, 'reward')}`;
+  }
+  const names = new Set([...reports, ...rewardRequests].map(({ profile }) => profile.name));
+  return `From ${formatList([...names])}`;
 }
 
 export function ReviewSummary({ queue }: { queue: ReviewQueue }): ReactElement {
@@ -33,7 +32,7 @@ export function ReviewSummary({ queue }: { queue: ReviewQueue }): ReactElement {
           <Text variant="heading" color="onSummary">
             {pendingCount > 0 ? `${pendingCount} to review` : 'Nothing to review'}
           </Text>
-          <Text color="onSummarySecondary">
+          <Text color="onSummarySecondary" numberOfLines={2}>
             {pendingCount > 0 ? describeQueue(queue) : 'You’re all caught up'}
           </Text>
         </Column>

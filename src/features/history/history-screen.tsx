@@ -12,7 +12,7 @@ import { useAppStatus, useDateFormatter } from '@/state/app-status';
 import { IconButton } from '@/ui/components/icon-button';
 import { ScreenFrame } from '@/ui/layout/screen-frame';
 import { Column } from '@/ui/layout/stacks';
-import { TabBarFade } from '@/ui/layout/tab-bar-fade';
+import { TabBarFade } from '@/ui/layout/page-fade';
 import { TabHeader } from '@/ui/layout/tab-screen';
 
 import { ExportSheet } from './export-sheet';

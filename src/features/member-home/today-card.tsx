@@ -55,7 +55,7 @@ function TimerAction(): ReactElement {
     return (
       <Text color="onSummary">
         {balance.bankMin > 0
-          ? 'Ask a parent to move minutes from your bank.'
+          ? 'Ask a parent for minutes from your bank.'
           : 'Finish a task to earn some minutes.'}
       </Text>
     );
@@ -79,7 +79,7 @@ export function TodayCard(): ReactElement {
   return (
     <SummaryCard style={styles.card}>
       <View style={[styles.halo, { right: isNarrow ? -66 : -40 }]} />
-      <Row gap="xs">
+      <Row gap="xs" align="flex-end">
         <Column
           fill
           accessible

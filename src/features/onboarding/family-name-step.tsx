@@ -36,7 +36,7 @@ export function FamilyNameStep({
         control={control}
         name="name"
         label="Family name"
-        placeholder="The Parkers"
+        placeholder="e.g. The Parkers"
         characterLimit={FAMILY_NAME_MAX_LENGTH}
         autoCapitalize="words"
         autoFocus

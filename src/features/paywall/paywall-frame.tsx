@@ -48,7 +48,7 @@ function PaywallHeader({ headline, action }: PaywallHeaderProps): ReactElement {
       {showsHeadline && (
         <Row align="flex-end" style={CONTENT_STYLE}>
           <Column fill>
-            <Text variant="overline" color="accent">
+            <Text variant="overline" color="onSummaryAccent">
               Premium
             </Text>
             <Text variant="title" role="heading" color="onSummary">

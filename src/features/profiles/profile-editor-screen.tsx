@@ -18,6 +18,7 @@ import { useUuid } from '@/state/services';
 import { ArchiveCard } from './archive-card';
 import { buildNewProfile } from './new-profile';
 import { ProfileLimitBanner } from './profile-limit-banner';
+import { ProfilePreview } from './profile-preview';
 import { ReadOnlyProfile } from './read-only-profile';
 
 interface ProfileEditorProps {
@@ -52,6 +53,7 @@ function ProfileEditor({ title, profiles, profileId }: ProfileEditorProps): Reac
       {!profile && isAtLimit(plan, 'profiles', otherActiveCount) && (
         <ProfileLimitBanner message="You can rename the one you have. Saving another needs Premium." />
       )}
+      <ProfilePreview control={form.control} />
       <ProfileFields control={form.control} />
       {profile && !profile.archived && (
         <ArchiveCard profile={profile} isLastActive={otherActiveCount === 0} />

@@ -31,10 +31,10 @@ export function RestDayPicker({
   const yesterday = addDays(useAppStatus().today, -1);
   const { formatDay } = useDateFormatter();
 
-  function getDayNote(day: Day): DayNote {
+  function getDayNote(day: Day): DayNote | undefined {
     const names = listRestDayProfileNames(day);
     if (names.length === 0) {
-      return {};
+      return undefined;
     }
     return {
       icon: MoonStarsIcon,
@@ -49,7 +49,7 @@ export function RestDayPicker({
       <ListCard>
         <SwitchRow
           title="Yesterday"
-          caption={joinCaption(formatDay(yesterday, 'medium'), getDayNote(yesterday).label)}
+          caption={joinCaption(formatDay(yesterday, 'medium'), getDayNote(yesterday)?.label)}
           value={listRestDayProfileNames(yesterday).length === profileCount}
           onChange={(isRestDay) => onChange({ startDay: yesterday, endDay: yesterday }, isRestDay)}
         />

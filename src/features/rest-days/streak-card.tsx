@@ -22,7 +22,7 @@ export function StreakCard({ profileIds }: { profileIds: string[] }): ReactEleme
         <Row key={profile.id} gap={isCompact ? 'xxs' : 'sm'} accessible style={styles.member}>
           <Mascot stage={getMascotStage(streak.current)} size={isCompact ? 32 : 56} />
           <Column fill>
-            <Text variant="caption" color="onSummarySecondary">
+            <Text variant="caption" color="onSummarySecondary" numberOfLines={1}>
               {joinCaption(
                 profile.name,
                 streak.best > streak.current && `best ${formatCount(streak.best, 'day')}`,

@@ -72,7 +72,7 @@ export function PartialApprovalSheet({
       <TextField
         label="Comment"
         isOptional
-        placeholder="Good start!"
+        placeholder="e.g. Good start!"
         value={comment}
         onChangeText={setComment}
         characterLimit={COMMENT_MAX_LENGTH}

@@ -31,7 +31,7 @@ function RewardChoices({ rewards, openRequests, spendableMin }: MemberRewards): 
       <EmptyState
         illustration="noRewards"
         title="No rewards yet"
-        message="Tell a parent what you’d love to save for. Your minutes keep in your bank."
+        message="Tell a parent what you’d love to save for. Your minutes stay in your bank."
         action={{ label: 'See my tasks', onPress: () => router.navigate(`/member/${profile.id}`) }}
       />
     );

@@ -84,7 +84,7 @@ function RewardEditor({
         control={control}
         name="name"
         label="Reward name"
-        placeholder="Pancakes for dinner"
+        placeholder="e.g. Pancakes for dinner"
         characterLimit={REWARD_NAME_MAX_LENGTH}
       />
       <ListCard>

@@ -67,8 +67,7 @@ export function DayRulesFields({ form, hasOtherRuleSets }: DayRulesFieldsProps):
           hasOtherRuleSets={hasOtherRuleSets}
         />
         <Text variant="caption" color="textSecondary">
-          A new allowance starts tomorrow, and a new rule for unused time starts tonight. “Most in
-          one day” applies at once, but takes nothing away before midnight.
+          Changes apply at midnight. “Most in one day” also limits new moves at once.
         </Text>
       </Section>
     </>

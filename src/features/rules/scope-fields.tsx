@@ -63,7 +63,7 @@ export function ScopeFields({ form, ruleSets }: ScopeFieldsProps): ReactElement 
         control={control}
         name="name"
         label="Name"
-        placeholder={dayType === 'special' ? 'School holidays' : undefined}
+        placeholder={dayType === 'special' ? 'e.g. School holidays' : undefined}
         characterLimit={RULE_SET_NAME_MAX_LENGTH}
       />
       {dayType === 'special' && <SpecialRangesField control={control} />}

@@ -10,6 +10,8 @@ import { Mascot } from '@/ui/illustrations/mascot';
 import { useScreenSize } from '@/ui/layout/dimensions';
 import { Column, Row } from '@/ui/layout/stacks';
 
+const LONG_NAME_LENGTH = 20;
+
 export function FamilyCard(): ReactElement {
   const { name, createdAt } = useFamily();
   const { timeZone } = useAppStatus();
@@ -22,7 +24,10 @@ export function FamilyCard(): ReactElement {
       <Row gap="xs">
         <Column fill gap="sm">
           <Column>
-            <Text variant={isNarrow ? 'heading' : 'headline'} color="onSummary">
+            <Text
+              variant={isNarrow || name.length > LONG_NAME_LENGTH ? 'heading' : 'headline'}
+              color="onSummary"
+            >
               {name}
             </Text>
             <Text variant="caption" color="onSummarySecondary">

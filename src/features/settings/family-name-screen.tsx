@@ -7,7 +7,9 @@ import { EditorScreen } from '@/features/common/editor-screen';
 import { createResolver } from '@/features/common/form-resolver';
 import { useFamily } from '@/state/app-status';
 import { useCore } from '@/state/core';
+import { PageIntro } from '@/ui/components/page-intro';
 import { FormTextField } from '@/ui/forms/form-fields';
+import { Mascot } from '@/ui/illustrations/mascot';
 
 export function FamilyNameScreen(): ReactElement {
   const { runCommand } = useCore();
@@ -21,11 +23,15 @@ export function FamilyNameScreen(): ReactElement {
       saveLabel="Save name"
       onSave={(values) => runCommand(updateSettings, values).then(() => 'Name saved')}
     >
+      <PageIntro
+        picture={<Mascot stage={3} mood="curious" size={120} />}
+        title="What are you called?"
+        message="This name greets everyone when the app opens."
+      />
       <FormTextField
         control={form.control}
         name="name"
         label="Family name"
-        hint="It greets everyone when the app opens."
         characterLimit={FAMILY_NAME_MAX_LENGTH}
         autoCapitalize="words"
         autoFocus

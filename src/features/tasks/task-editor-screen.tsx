@@ -84,7 +84,7 @@ function TaskEditor({
         control={control}
         name="title"
         label="Task name"
-        placeholder="Water the plants"
+        placeholder="e.g. Water the plants"
         characterLimit={TASK_TITLE_MAX_LENGTH}
       />
       <ListCard>

@@ -101,9 +101,10 @@ export function ActiveTimer({ session }: { session: TimerSession }): ReactElemen
             label={`Ends at ${formatTime(getSessionEndAt(session))}`}
             icon={BellIcon}
             tint="onSummary"
+            size="large"
           />
         ) : (
-          <Tag label="Paused" icon={PauseIcon} tint="yellow" />
+          <Tag label="Paused" icon={PauseIcon} tint="yellow" size="large" />
         )}
       </Column>
       <Row gap="sm">

@@ -41,7 +41,7 @@ function TimerContent(): ReactElement {
       message={
         balance.bankMin > 0
           ? `You have ${balance.bankMin} min in your bank. Ask a parent to move some to today.`
-          : 'Finish a task and tell a parent to earn some.'
+          : 'Finish a task to earn some.'
       }
       action={{ label: 'See my tasks', onPress: () => router.navigate(`/member/${profile.id}`) }}
     />

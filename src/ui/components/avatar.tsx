@@ -11,7 +11,7 @@ const PADDING_FRACTION = 0.05;
 interface AvatarProps {
   profile: { avatar: AvatarName; colour: ColourName };
   size?: number;
-  /** Uses the card colour as the background, for an avatar that lies on its own tint. */
+  /** For an avatar that lies on its own tint. */
   isOnTint?: boolean;
 }
 
@@ -21,7 +21,7 @@ export function Avatar({
   isOnTint = false,
 }: AvatarProps): ReactElement {
   const { colors, tints } = useTheme();
-  const backgroundColor = isOnTint ? colors.card : tints[profile.colour].background;
+  const backgroundColor = isOnTint ? colors.tintInset : tints[profile.colour].background;
   const padding = Math.round(size * PADDING_FRACTION);
 
   return (

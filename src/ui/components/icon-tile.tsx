@@ -9,7 +9,7 @@ export interface IconTileProps {
   icon: Icon;
   tint?: TintName;
   size?: number;
-  /** Uses the card colour as the background, for a tile that lies on a tint. */
+  /** For a tile that lies on a tint. */
   isOnTint?: boolean;
 }
 
@@ -21,7 +21,7 @@ export function IconTile({
 }: IconTileProps): ReactElement {
   const theme = useTheme();
   const { background, foreground } = getTint(theme, tint);
-  const backgroundColor = isOnTint ? theme.colors.card : background;
+  const backgroundColor = isOnTint ? theme.colors.tintInset : background;
 
   return (
     <Column

@@ -22,6 +22,7 @@ import { createStyles } from '@/ui/theme/theme';
 import { sizes, spacing } from '@/ui/theme/tokens';
 
 import { CONTENT_STYLE, useBottomInset } from './dimensions';
+import { FooterFade } from './page-fade';
 import { ScreenFrame } from './screen-frame';
 import { Column, Row } from './stacks';
 
@@ -93,6 +94,7 @@ export function PageScreen({
           offset={{ opened: bottomInset - spacing.sm }}
           style={styles.footerFrame}
         >
+          <FooterFade />
           <View
             style={[styles.footer, { paddingBottom: bottomInset }]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

@@ -8,7 +8,7 @@ import { spacing } from '@/ui/theme/tokens';
 import { CONTENT_STYLE, useScreenSize, useTabBarClearance } from './dimensions';
 import { ScreenFrame } from './screen-frame';
 import { Column, Row } from './stacks';
-import { TabBarFade } from './tab-bar-fade';
+import { TabBarFade } from './page-fade';
 
 interface TabHeaderProps {
   overline: string;
@@ -27,7 +27,13 @@ export function TabHeader({ overline, title, leading, actions }: TabHeaderProps)
         <Text variant="overline" color="textSecondary" numberOfLines={1}>
           {overline}
         </Text>
-        <Text variant={isNarrow ? 'headline' : 'title'} role="heading" numberOfLines={2}>
+        <Text
+          variant={isNarrow ? 'headline' : 'title'}
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+        >
           {title}
         </Text>
       </Column>

@@ -20,6 +20,7 @@ const BACKGROUNDS_BY_TEXT_ROLE: [ColorRole, ColorRole[]][] = [
   ['onPrimary', ['primary']],
   ['onSummary', GRADIENT_ENDS],
   ['onSummarySecondary', GRADIENT_ENDS],
+  ['onSummaryAccent', GRADIENT_ENDS],
   ['onAccent', ['accent']],
   ['onDanger', ['danger']],
   ['onInverse', ['inverse']],

@@ -10,7 +10,7 @@ import { playHaptic } from '@/ui/motion/haptics';
 import { Touchable } from '@/ui/motion/touchable';
 import type { Tint } from '@/ui/theme/palettes';
 import { createStyles, getTint, type Theme, type TintName, useTheme } from '@/ui/theme/theme';
-import { radius, sizes, typography } from '@/ui/theme/tokens';
+import { radius, sizes, spacing, typography } from '@/ui/theme/tokens';
 
 /** Seven columns cannot reflow, so their text grows only as far as it fits. */
 export const MAX_GRID_FONT_SCALE = 1.3;
@@ -114,7 +114,7 @@ export function DayCell({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  cell: { flex: 1, minHeight: sizes.control },
+  cell: { flex: 1, minHeight: sizes.control + spacing.xxs },
   inRange: { backgroundColor: colors.primaryTint },
   rangeStart: { borderTopLeftRadius: radius.control, borderBottomLeftRadius: radius.control },
   rangeEnd: { borderTopRightRadius: radius.control, borderBottomRightRadius: radius.control },

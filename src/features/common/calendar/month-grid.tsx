@@ -49,7 +49,7 @@ interface MonthGridProps {
   onPressDay: (day: Day) => void;
   minDay?: Day;
   maxDay?: Day;
-  getDayNote?: (day: Day) => DayNote;
+  getDayNote?: (day: Day) => DayNote | undefined;
 }
 
 export function MonthGrid({

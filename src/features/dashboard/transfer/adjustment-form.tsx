@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { BUCKET_LABELS } from '@/core/format/bucket-labels';
+import { BUCKET_LABELS, BUCKET_PHRASES } from '@/core/format/bucket-labels';
 import { BUCKETS } from '@/core/ledger/ledger-entry';
 import { getAdjustmentChange, type TransferLimits } from '@/core/ledger/transfer-limits';
 import {
@@ -56,7 +56,7 @@ export function AdjustmentForm({
   });
   const { verb, pastVerb, preposition } = DIRECTIONS[direction];
   const change = getAdjustmentChange({ direction, bucket, minutes });
-  const description = `${minutes} min ${preposition} ${BUCKET_LABELS[bucket].toLowerCase()}`;
+  const description = `${minutes} min ${preposition} ${BUCKET_PHRASES[bucket]}`;
   const setMinutes = (value: number): void => setValue('minutes', value);
 
   const adjustAction = useAction(async (adjustment: AdjustmentInput) => {
@@ -100,7 +100,7 @@ export function AdjustmentForm({
         control={control}
         name="reason"
         label="Reason"
-        placeholder="Helped Grandma"
+        placeholder="e.g. Helped Grandma"
         characterLimit={REASON_MAX_LENGTH}
       />
       <ChangeNotice limits={limits} change={change} onChangeMinutes={setMinutes} />

@@ -1,7 +1,7 @@
 import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
 import { type ReactElement, useState } from 'react';
 
-import { BUCKET_LABELS } from '@/core/format/bucket-labels';
+import { BUCKET_LABELS, BUCKET_PHRASES } from '@/core/format/bucket-labels';
 import { type Bucket, TRANSFER_BUCKETS } from '@/core/ledger/ledger-entry';
 import type { TransferLimits } from '@/core/ledger/transfer-limits';
 import { transferMinutes, undoTransfer } from '@/core/ledger/transfers';
@@ -86,7 +86,7 @@ export function TransferForm({ forwardType, limits, onDone }: TransferFormProps)
       minutes,
     });
     onDone();
-    showUndoToast(`Moved ${minutes} min to ${BUCKET_LABELS[target].toLowerCase()}`, () =>
+    showUndoToast(`Moved ${minutes} min to ${BUCKET_PHRASES[target]}`, () =>
       runCommand(undoTransfer, refId),
     );
   });
