@@ -24,8 +24,9 @@ export async function insertRows<Table extends SQLiteTable>(
   for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
     const batch: Record<string, unknown>[] = rows.slice(offset, offset + INSERT_BATCH_SIZE);
     const json = JSON.stringify(batch.map((row) => columnNames.map((name) => row[name])));
-    await db.run(
-      sql`INSERT INTO ${table} (${columnList}) SELECT ${valueList} FROM json_each(${json})`,
-    );
+    // Without the materialized JSONB, each column would have to look up its row's JSON text again.
+    await db.run(sql`INSERT INTO ${table} (${columnList})
+      WITH batch AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${json}))
+      SELECT ${valueList} FROM batch`);
   }
 }
