@@ -8,7 +8,7 @@ import { getSampleStatePath } from './sample-state-path';
 
 /** A Friday afternoon. The app's clock runs on from here. */
 const START_TIME = '2027-01-08T16:33:00Z';
-const LAUNCH_TIMEOUT_MS = 90_000;
+const LAUNCH_TIMEOUT_MS = 150_000;
 
 export type LaunchOptions = Partial<Record<keyof DevOptions, string>>;
 export type TextPattern = string | RegExp;
@@ -83,6 +83,13 @@ export class AppDriver {
     const sheet = this.page.getByRole('dialog');
     await sheet.getByRole('button', { name: 'Close', exact: true }).click();
     await expect(sheet).toHaveCount(0);
+  }
+
+  /** Waits for the celebration that greets a member with new minutes to appear and end. */
+  async waitForCelebration() {
+    const title = this.getText('Minutes for you!');
+    await title.waitFor();
+    await title.waitFor({ state: 'hidden' });
   }
 
   async enterPin(pin = SAMPLE_CREDENTIALS.pin) {

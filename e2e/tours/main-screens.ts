@@ -16,6 +16,7 @@ export const MAIN_SCREEN_TOURS: Tour[] = [
     async run(app, visitStop) {
       await visitStop('picker-family', 'Who’s here?');
       await app.tap('Maya');
+      await app.waitForCelebration();
       await visitStop('member-home', 'My tasks');
       await app.tap('Read a chapter');
       await visitStop('report-form', 'How many?');

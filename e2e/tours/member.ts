@@ -58,6 +58,7 @@ export const MEMBER_TOURS: Tour[] = [
     async run(app, visitStop) {
       await visitStop('picker-single', 'Who’s here?');
       await app.tap('Elsa');
+      await app.waitForCelebration();
       await visitStop('member-home-free', 'My tasks');
       await app.tap(/I did it$/);
       await app.chooseFile('Choose one', SAMPLE_PHOTO);
