@@ -154,7 +154,7 @@ CREATE TABLE `Report` (
 );
 --> statement-breakpoint
 CREATE INDEX `Report_day` ON `Report` (`day`);--> statement-breakpoint
-CREATE INDEX `Report_status` ON `Report` (`status`);--> statement-breakpoint
+CREATE INDEX `Report_status_reviewedAt` ON `Report` (`status`,`reviewedAt`);--> statement-breakpoint
 CREATE INDEX `Report_status_day_photoUri` ON `Report` (`status`,`day`,`photoUri`) WHERE photoUri IS NOT NULL;--> statement-breakpoint
 CREATE TABLE `RestDay` (
 	`profileId` text NOT NULL,

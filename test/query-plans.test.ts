@@ -1,3 +1,4 @@
+import { getReviewQueue } from '@/core/reports/review-queue';
 import { removeOldPhotos } from '@/core/storage/photo-usage';
 
 import { createFixture, type Fixture } from './faults/fixture';
@@ -33,6 +34,12 @@ it.each(Object.entries(SCREEN_QUERIES))(
     expect(plans).not.toMatch(UNBOUNDED_READ_PATTERN);
   },
 );
+
+it('finds recent reviews without reading the older ones', async () => {
+  const plans = await explainStatements(() => fixture.family.runQuery(getReviewQueue));
+
+  expect(plans).toContain('INDEX Report_status_reviewedAt (status=? AND reviewedAt>?)');
+});
 
 it('finds old photos without reading the reports that have none', async () => {
   const plans = await explainStatements(() => fixture.family.runCommand(removeOldPhotos, 'year'));

@@ -60,7 +60,7 @@ export const reports = sqliteTable(
   },
   (table) => [
     index('Report_day').on(table.day),
-    index('Report_status').on(table.status),
+    index('Report_status_reviewedAt').on(table.status, table.reviewedAt),
     index('Report_status_day_photoUri')
       .on(table.status, table.day, table.photoUri)
       .where(sql`photoUri IS NOT NULL`),
