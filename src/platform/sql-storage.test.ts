@@ -11,25 +11,43 @@ const DIRECTORY_URI = 'file:///document/SQLite';
 const sqlite =
   jest.requireMock<Record<'openDatabaseAsync' | 'deleteDatabaseAsync', jest.Mock>>('expo-sqlite');
 const statement = { executeForRawResultAsync: jest.fn(), finalizeAsync: jest.fn() };
+const prepareAsync = jest.fn(async () => statement);
 
 beforeEach(() => {
   jest.clearAllMocks();
   resetFileSystem();
+  statement.executeForRawResultAsync.mockResolvedValue({ getAllAsync: async () => [[7]] });
   statement.finalizeAsync.mockResolvedValue(undefined);
   sqlite.openDatabaseAsync.mockImplementation(async (fileName: string) => {
     seedFile(`${DIRECTORY_URI}/${fileName}`);
-    return { prepareAsync: async () => statement, closeAsync: jest.fn() };
+    return { prepareAsync, closeAsync: jest.fn() };
   });
   sqlite.deleteDatabaseAsync.mockImplementation(async (fileName: string) =>
     new File(DIRECTORY_URI, fileName).delete(),
   );
 });
 
-it('finalizes a statement after reading its rows', async () => {
-  statement.executeForRawResultAsync.mockResolvedValue({ getAllAsync: async () => [[7]] });
+it('returns the rows of a statement', async () => {
   const connection = await sqlStorage.openConnection();
 
   expect(await connection.execute('select ?', [7])).toEqual([[7]]);
+});
+
+it('prepares a repeated statement once', async () => {
+  const connection = await sqlStorage.openConnection();
+
+  await connection.execute('select ?', [7]);
+  await connection.execute('select ?', [8]);
+
+  expect(prepareAsync).toHaveBeenCalledTimes(1);
+});
+
+it('finalizes the prepared statements on close', async () => {
+  const connection = await sqlStorage.openConnection();
+  await connection.execute('select ?', [7]);
+
+  await connection.close();
+
   expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });
 

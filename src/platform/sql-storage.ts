@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 
 import type { SqlConnection, SqlStorage, SqlValue } from '@/core/services/sql';
 
@@ -10,27 +10,34 @@ export const JOURNAL_FILE_NAMES = ['wal', 'shm', 'journal'].map(
   (suffix) => `${DATABASE_FILE_NAME}-${suffix}`,
 );
 
-async function executeStatement(
-  database: SQLiteDatabase,
-  sql: string,
-  params: SqlValue[],
-): Promise<SqlValue[][]> {
-  const statement = await database.prepareAsync(sql);
-  try {
-    const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
-    return await result.getAllAsync();
-  } finally {
-    // sqlite3_finalize fails only after a failed statement, whose own error it would replace.
-    await statement.finalizeAsync().catch(() => undefined);
-  }
+function finalizeStatement(statement: SQLiteStatement): Promise<void> {
+  // sqlite3_finalize fails only after a failed statement, whose own error it would replace.
+  return statement.finalizeAsync().catch(() => undefined);
 }
 
 async function openConnection(): Promise<SqlConnection> {
   // When Android recreates the activity, a cached connection would be closed under its new user.
   const database = await openDatabaseAsync(DATABASE_FILE_NAME, { useNewConnection: true });
+  // Preparing and finalizing are native calls of their own, so each statement is kept for reuse.
+  const statementsBySql = new Map<string, SQLiteStatement>();
+
   return {
-    execute: (sql, params = []) => executeStatement(database, sql, params),
-    close: () => database.closeAsync(),
+    async execute(sql, params = []) {
+      const statement = statementsBySql.get(sql) ?? (await database.prepareAsync(sql));
+      statementsBySql.set(sql, statement);
+      try {
+        const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
+        return await result.getAllAsync();
+      } catch (error) {
+        statementsBySql.delete(sql);
+        await finalizeStatement(statement);
+        throw error;
+      }
+    },
+    async close() {
+      await Promise.all([...statementsBySql.values()].map(finalizeStatement));
+      await database.closeAsync();
+    },
   };
 }
 
