@@ -74,6 +74,11 @@ test('a new family gets from a fresh install to an ended timer', async ({ app, p
     await expect(app.getText('Ends at')).toBeVisible();
   });
 
+  await test.step('find the timer running after a reload', async () => {
+    await app.reload();
+    await expect(app.getText('Ends at')).toBeVisible();
+  });
+
   await test.step('open the ended timer from its notification', async () => {
     await app.openTab('My day');
     await app.tap('Switch profile');

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { advanceSession, type TimerSession } from '@/core/timer/timer-session';
@@ -12,13 +13,14 @@ export function useSessionValue<Value extends string | number>(
   select: (currentSession: TimerSession) => Value,
 ): Value {
   const { clock } = useServices();
-  const isRunning = session.state === 'running';
+  // A screen behind the current one stays mounted, and would render every second.
+  const isPolling = useIsFocused() && session.state === 'running';
   const subscribe = useCallback(
     (onPoll: () => void) => {
-      const intervalId = isRunning ? setInterval(onPoll, POLL_INTERVAL_MS) : undefined;
+      const intervalId = isPolling ? setInterval(onPoll, POLL_INTERVAL_MS) : undefined;
       return () => clearInterval(intervalId);
     },
-    [isRunning],
+    [isPolling],
   );
   return useSyncExternalStore(subscribe, () => select(advanceSession(session, clock.getTime())));
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useAppStatus } from '@/state/app-status';
 import { useParentMode } from '@/state/parent-mode';
 import { InputListenerContext } from '@/ui/input-listener';
+import { AfterFirstFrame } from '@/ui/layout/after-first-frame';
 import { FeedbackProvider } from '@/ui/overlays/feedback';
 import { SheetProvider } from '@/ui/overlays/sheet-provider';
 
@@ -17,7 +18,6 @@ import { StaleDataBanner } from './stale-data-banner';
 export function AppFrame(): ReactElement {
   const { themeName, family } = useAppStatus();
   const { recordInput } = useParentMode();
-  const isFirstScreenRendered = useDeferredValue(true, false);
 
   /** Records input and returns `false`, so that the responder does not change. */
   function observeTouch(): boolean {
@@ -41,7 +41,9 @@ export function AppFrame(): ReactElement {
           </View>
         </KeyboardProvider>
       </GestureHandlerRootView>
-      {isFirstScreenRendered && <BackgroundTasks />}
+      <AfterFirstFrame>
+        <BackgroundTasks />
+      </AfterFirstFrame>
     </AppTheme>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import type { HistoryRow } from '@/core/history/history-queries';
 import { ActivityRow } from '@/features/common/activity/activity-row';
@@ -26,7 +26,7 @@ function EmptyFeed(): ReactElement {
   );
 }
 
-export function ActivityFeed(): ReactElement {
+export const ActivityFeed = memo(function ActivityFeed(): ReactElement {
   const activityQuery = useRecentActivity({}, FEED_ROW_COUNT);
   const [openRow, setOpenRow] = useState<HistoryRow | null>(null);
 
@@ -51,4 +51,4 @@ export function ActivityFeed(): ReactElement {
       {openRow && <ActivitySheet row={openRow} onClose={() => setOpenRow(null)} />}
     </Section>
   );
-}
+});

@@ -7,6 +7,7 @@ import { useAppStatus, useDateFormatter, useFamily } from '@/state/app-status';
 import { useProfileSummaries } from '@/state/profiles';
 import { useReviewQueue } from '@/state/reports';
 import { useSetupProgress } from '@/state/setup';
+import { AfterFirstFrame } from '@/ui/layout/after-first-frame';
 import { TabScreen } from '@/ui/layout/tab-screen';
 
 import { ActivityFeed } from './activity-feed';
@@ -47,8 +48,10 @@ export function DashboardScreen(): ReactElement {
             {summaries?.map((summary) => (
               <ProfileCard key={summary.profile.id} summary={summary} />
             ))}
-            <ActivityFeed />
-            <Shortcuts />
+            <AfterFirstFrame>
+              <ActivityFeed />
+              <Shortcuts />
+            </AfterFirstFrame>
           </>
         )}
       </QueryView>

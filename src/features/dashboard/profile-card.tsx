@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftRight';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import { BUCKET_LABELS } from '@/core/format/bucket-labels';
 import { joinCaption } from '@/core/format/phrases';
@@ -55,7 +55,11 @@ function StatusLines({ summary }: { summary: ProfileSummary }): ReactElement {
   );
 }
 
-export function ProfileCard({ summary }: { summary: ProfileSummary }): ReactElement {
+export const ProfileCard = memo(function ProfileCard({
+  summary,
+}: {
+  summary: ProfileSummary;
+}): ReactElement {
   const { profile, balance } = summary;
   const { data: yesterday } = useYesterdaySummary(profile.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -100,4 +104,4 @@ export function ProfileCard({ summary }: { summary: ProfileSummary }): ReactElem
       {isSheetOpen && <TransferSheet profile={profile} onClose={() => setIsSheetOpen(false)} />}
     </Card>
   );
-}
+});

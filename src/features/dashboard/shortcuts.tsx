@@ -12,7 +12,7 @@ import { MoonStarsIcon } from 'phosphor-react-native/src/icons/MoonStars';
 import { PottedPlantIcon } from 'phosphor-react-native/src/icons/PottedPlant';
 import { PrinterIcon } from 'phosphor-react-native/src/icons/Printer';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconTile } from '@/ui/components/icon-tile';
@@ -38,7 +38,7 @@ const SHORTCUTS: { label: string; icon: Icon; tint: TintName; href: Href }[] = [
   { label: 'Settings', icon: GearSixIcon, tint: 'neutral', href: '/parent/more' },
 ];
 
-export function Shortcuts(): ReactElement {
+export const Shortcuts = memo(function Shortcuts(): ReactElement {
   return (
     <Section title="Shortcuts">
       <Grid minCellWidth={72} maxColumnCount={6}>
@@ -53,7 +53,7 @@ export function Shortcuts(): ReactElement {
       </Grid>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   shortcut: { alignItems: 'center', gap: spacing.xxs, paddingBottom: spacing.xxs },

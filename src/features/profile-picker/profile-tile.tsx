@@ -1,23 +1,24 @@
 import { router } from 'expo-router';
 import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { ProfileSummary } from '@/core/profiles/profile-summaries';
 import { isActiveSession } from '@/core/timer/timer-session';
 import { CountdownText } from '@/features/common/countdown-text';
 import { Avatar } from '@/ui/components/avatar';
 import { Text } from '@/ui/components/text';
-import { useScreenSize } from '@/ui/layout/dimensions';
 import { Column, Row } from '@/ui/layout/stacks';
 import { Touchable } from '@/ui/motion/touchable';
 import { useTheme } from '@/ui/theme/theme';
-import { radius, spacing } from '@/ui/theme/tokens';
+import { radius, sizes, spacing } from '@/ui/theme/tokens';
+
+const TABLET_SCALE = 1.4;
 
 const SIZES = {
-  regular: { avatarSize: 104, shortAvatarSize: 80, nameVariant: 'heading' },
-  large: { avatarSize: 176, shortAvatarSize: 112, nameVariant: 'title' },
+  regular: { avatarHeightFraction: 0.13, nameVariant: 'heading' },
+  large: { avatarHeightFraction: 0.21, nameVariant: 'title' },
 } as const;
 
 function TileStatus({ summary }: { summary: ProfileSummary }): ReactElement {
@@ -50,22 +51,25 @@ interface ProfileTileProps {
   children?: ReactNode;
 }
 
-export function ProfileTile({
+export const ProfileTile = memo(function ProfileTile({
   summary,
   size = 'regular',
   children,
 }: ProfileTileProps): ReactElement {
   const { tints } = useTheme();
-  const { isShort } = useScreenSize();
+  const { width, height } = useWindowDimensions();
   const { profile } = summary;
-  const { avatarSize, shortAvatarSize, nameVariant } = SIZES[size];
+  const { avatarHeightFraction, nameVariant } = SIZES[size];
+  const avatarSize = Math.round(
+    avatarHeightFraction * height * (width > sizes.contentMaxWidth ? TABLET_SCALE : 1),
+  );
 
   return (
     <Touchable
       onPress={() => router.navigate(`/member/${profile.id}`)}
       style={[styles.tile, { backgroundColor: tints[profile.colour].background }]}
     >
-      <Avatar profile={profile} size={isShort ? shortAvatarSize : avatarSize} isOnTint />
+      <Avatar profile={profile} size={avatarSize} isOnTint />
       <Column gap="xxs" align="center" style={styles.text}>
         <Text variant={nameVariant} align="center" numberOfLines={2} style={styles.text}>
           {profile.name}
@@ -75,7 +79,7 @@ export function ProfileTile({
       {children}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

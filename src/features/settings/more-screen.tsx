@@ -2,6 +2,7 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactElement } from 'react';
 
 import { LockButton } from '@/features/common/lock-button';
+import { AfterFirstFrame } from '@/ui/layout/after-first-frame';
 import { TabScreen } from '@/ui/layout/tab-screen';
 
 import { AboutSettings } from './about-settings';
@@ -18,18 +19,20 @@ export function MoreScreen(): ReactElement {
       <FamilyCard />
       <FamilyLinks />
       <GeneralSettings />
-      <DataSettings />
-      <PrivacySettings />
-      <AboutSettings />
-      <SettingsGroup>
-        <LinkRow
-          title="Erase all data"
-          titleColor="danger"
-          icon={TrashIcon}
-          tint="danger"
-          href="/parent/settings/erase"
-        />
-      </SettingsGroup>
+      <AfterFirstFrame>
+        <DataSettings />
+        <PrivacySettings />
+        <AboutSettings />
+        <SettingsGroup>
+          <LinkRow
+            title="Erase all data"
+            titleColor="danger"
+            icon={TrashIcon}
+            tint="danger"
+            href="/parent/settings/erase"
+          />
+        </SettingsGroup>
+      </AfterFirstFrame>
     </TabScreen>
   );
 }

@@ -1,5 +1,5 @@
 import type { Icon } from 'phosphor-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Column } from '@/ui/layout/stacks';
 import { getTint, type TintName, useTheme } from '@/ui/theme/theme';
@@ -13,7 +13,7 @@ export interface IconTileProps {
   isOnTint?: boolean;
 }
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   icon: TileIcon,
   tint = 'primary',
   size = sizes.control,
@@ -33,4 +33,4 @@ export function IconTile({
       <TileIcon size={Math.round(size * 0.56)} weight="duotone" color={foreground} />
     </Column>
   );
-}
+});
