@@ -31,6 +31,11 @@ async function arrangeApprovedReport({ family, reportId }: Fixture) {
   return reportId;
 }
 
+/** An undo is refused after a rollover that expires minutes, so the rules carry all of them. */
+function arrangeFullCarryOver({ family }: Fixture) {
+  return family.setDefaultRules({ carryMode: 'all' });
+}
+
 /** Starts a timer and lets it run for 1 minute. */
 async function arrangeTimer({ family, profileId }: Fixture, debitMin = 30) {
   await family.runCommand(startTimer, profileId, debitMin);
@@ -100,18 +105,27 @@ export const SCENARIOS: { [Name in CommandName]: Scenario<CommandArgs<Name>> } =
   ],
   approveReportPartially: ({ reportId }) => [{ reportId, awardedMin: 12, comment: 'Nearly' }],
   requestRetry: ({ reportId }) => [reportId, 'Try again'],
-  undoReviews: async (fixture) => [[await arrangeApprovedReport(fixture)]],
+  undoReviews: async (fixture) => {
+    await arrangeFullCarryOver(fixture);
+    return [[await arrangeApprovedReport(fixture)]];
+  },
   logTask: ({ profileId, taskId }) => [
     { id: 'new', profileId, taskId, quantity: 1, day: addDays(FIXTURE_DAY, -1) },
   ],
-  undoLoggedTask: async (fixture) => [await arrangeApprovedReport(fixture)],
+  undoLoggedTask: async (fixture) => {
+    await arrangeFullCarryOver(fixture);
+    return [await arrangeApprovedReport(fixture)];
+  },
 
   // Transfers
   transferMinutes: ({ profileId }) => [{ refId: 'new', profileId, type: 'toToday', minutes: 10 }],
   adjustMinutes: ({ profileId }) => [
     { refId: 'new', profileId, bucket: 'bank', direction: 'remove', minutes: 10, reason: 'Typo' },
   ],
-  undoTransfer: ({ transferId }) => [transferId],
+  undoTransfer: async (fixture) => {
+    await arrangeFullCarryOver(fixture);
+    return [fixture.transferId];
+  },
 
   // Rewards
   saveReward: () => [buildReward()],

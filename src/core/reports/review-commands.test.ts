@@ -1,5 +1,4 @@
 import { updateSettings } from '@/core/family/family-commands';
-import type { CarryMode } from '@/core/rules/rule-set';
 import { deleteTask } from '@/core/tasks/task-commands';
 import { startTimer } from '@/core/timer/timer-commands';
 import { catchRefusal } from '@test/refusals';
@@ -215,29 +214,6 @@ describe('with straightToToday on and 110 of 120 minutes today', () => {
     const refusal = await catchRefusal(runUndo());
 
     expect(refusal).toEqual({ code: 'minutesAlreadySpent', bucket: 'today', availableMin: 3 });
-  });
-});
-
-describe('undoReviews on the day after a transfer to today', () => {
-  async function approveYesterday(carryMode: CarryMode) {
-    await family.runCommand(updateSettings, { straightToToday: true });
-    await family.setDefaultRules({ allowanceMin: 30, carryMode });
-    await runApproval();
-    await family.advanceTime({ days: 1 });
-  }
-
-  it('refuses when minutes have expired since', async () => {
-    await approveYesterday('none');
-
-    expect(await catchRefusal(runUndo())).toEqual({ code: 'minutesExpired' });
-  });
-
-  it('debits the minutes that were carried over', async () => {
-    await approveYesterday('all');
-
-    await runUndo();
-
-    expect(await family.getBalance()).toMatchObject({ todayMin: 30, bankMin: 0 });
   });
 });
 

@@ -31,7 +31,12 @@ it('only counts the items of a read-only profile', async () => {
 
   const queue = await family.runQuery(getReviewQueue);
 
-  expect(queue).toEqual({ reports: [], rewardRequests: [], readOnlyCount: 2 });
+  expect(queue).toEqual({
+    reports: [],
+    rewardRequests: [],
+    unawardedReports: [],
+    readOnlyCount: 2,
+  });
 });
 
 it('leaves out the items of an archived profile', async () => {
@@ -39,7 +44,12 @@ it('leaves out the items of an archived profile', async () => {
 
   const queue = await family.runQuery(getReviewQueue);
 
-  expect(queue).toEqual({ reports: [], rewardRequests: [], readOnlyCount: 0 });
+  expect(queue).toEqual({
+    reports: [],
+    rewardRequests: [],
+    unawardedReports: [],
+    readOnlyCount: 0,
+  });
 });
 
 it.each([

@@ -10,9 +10,9 @@ import { LockButton } from '@/features/common/lock-button';
 import { openPaywall } from '@/features/common/open-paywall';
 import { useAppStatus, useDateFormatter } from '@/state/app-status';
 import { IconButton } from '@/ui/components/icon-button';
+import { TabBarFade } from '@/ui/layout/page-fade';
 import { ScreenFrame } from '@/ui/layout/screen-frame';
 import { Column } from '@/ui/layout/stacks';
-import { TabBarFade } from '@/ui/layout/page-fade';
 import { TabHeader } from '@/ui/layout/tab-screen';
 
 import { ExportSheet } from './export-sheet';

@@ -5,7 +5,6 @@ import { joinCaption } from '@/core/format/phrases';
 import { getFullValueMin, type Report } from '@/core/reports/report';
 import { removeReportPhoto } from '@/core/reports/report-commands';
 import { undoReviews } from '@/core/reports/review-commands';
-import { useInlineAction } from '@/features/common/use-action';
 import { useDateFormatter } from '@/state/app-status';
 import { useCore } from '@/state/core';
 import { useHistoryReview } from '@/state/history';
@@ -19,7 +18,7 @@ import { useFeedback } from '@/ui/overlays/feedback';
 
 import { QueryView } from '../query-view';
 import { ReportPhoto } from '../report-photo';
-import { useAction } from '../use-action';
+import { useAction, useInlineAction } from '../use-action';
 import { DetailText } from './detail-text';
 
 function RemovePhotoButton({ reportId }: { reportId: string }): ReactElement {
