@@ -160,7 +160,7 @@ describe('stored photos', () => {
 
   it('rejects a fileName that contains a path', async () => {
     await expect(photos.writePhoto('../photo.jpg', Uint8Array.of(1))).rejects.toThrow(
-      'must match pattern',
+      'invalid_string',
     );
   });
 
