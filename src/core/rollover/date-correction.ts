@@ -8,7 +8,7 @@ import { writeLedger } from '@/core/ledger/write-ledger';
 import { RefusalError } from '@/core/refusal';
 import { listOpenRewardRequests } from '@/core/rewards/reward-queries';
 import { refundRequest } from '@/core/rewards/reward-requests';
-import { rebuildStreak } from '@/core/streaks/refresh-streak';
+import { refreshStreak } from '@/core/streaks/refresh-streak';
 import { countDaysBetween } from '@/core/time/day';
 
 // A flight west can put the device one day behind, which the next morning corrects.
@@ -74,6 +74,6 @@ export async function resetToDeviceDay(context: CommandContext): Promise<void> {
       return { profileId, type: 'adjust', bucket, minutes, reason: CORRECTION_REASON };
     });
     await writeLedger(correctedContext, entries);
-    await rebuildStreak(correctedContext, profileId);
+    await refreshStreak(correctedContext, profileId, deviceDay);
   }
 }

@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '@/core/context';
 import { reports, restDays, streaks } from '@/core/database/schema';
-import { addDays, type Day } from '@/core/time/day';
+import { addDays, type Day, getLaterDay } from '@/core/time/day';
 
 import {
   calculateStreak,
@@ -36,7 +36,11 @@ async function writeStreak(
   snapshot: StreakSnapshot,
 ): Promise<void> {
   const streakDays = await listStreakDays(context, profileId, snapshot.day);
-  const checkpointDay = addDays(context.today, -CHECKPOINT_AGE_DAY_COUNT);
+  // After a date correction, `snapshot` can be newer than the usual checkpoint.
+  const checkpointDay = getLaterDay(
+    snapshot.day,
+    addDays(context.today, -CHECKPOINT_AGE_DAY_COUNT),
+  );
   const earlierDays = streakDays.filter(({ day }) => day < checkpointDay);
 
   await context.db
