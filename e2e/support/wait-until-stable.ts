@@ -13,7 +13,10 @@ export async function waitUntilStable(page: Page): Promise<void> {
             playState === 'running' && effect?.getTiming().iterations !== Infinity,
         );
       const isLoadingImage = [...document.images].some((image) => !image.complete);
-      return isAnimating || isLoadingImage || document.fonts.status === 'loading';
+      const isSkeletonDelayed = document.querySelector('[aria-label=Loading]:empty') !== null;
+      return (
+        isAnimating || isLoadingImage || isSkeletonDelayed || document.fonts.status === 'loading'
+      );
     }
 
     let stableFrameCount = 0;

@@ -1,4 +1,5 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import {
   getMemberTasks,
@@ -10,7 +11,7 @@ import type { Task } from '@/core/tasks/task';
 import { listTasks } from '@/core/tasks/task-queries';
 import type { Day } from '@/core/time/day';
 
-import { useCoreQuery } from './core';
+import { getQueryOptions, useCore, useCoreQuery } from './core';
 
 export function useTasks(): UseQueryResult<Task[]> {
   return useCoreQuery('tasks', listTasks);
@@ -18,6 +19,15 @@ export function useTasks(): UseQueryResult<Task[]> {
 
 export function useMemberTasks(profileId: string): UseQueryResult<MemberTasks> {
   return useCoreQuery('memberTasks', getMemberTasks, profileId);
+}
+
+/** Loads a member's tasks while the calling screen is in front, so that their day opens filled. */
+export function usePrefetchedMemberTasks(profileId: string): void {
+  useQuery({
+    ...getQueryOptions(useCore(), 'memberTasks', getMemberTasks, profileId),
+    subscribed: useIsFocused(),
+    notifyOnChangeProps: [],
+  });
 }
 
 export function useTaskProgress(profileId: string, day: Day): UseQueryResult<TaskProgress[]> {

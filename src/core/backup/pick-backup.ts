@@ -1,7 +1,7 @@
 import type { Core } from '@/core/core';
-import { refuseOnFailure } from '@/core/refusal';
 import { type LimitedFeature, markReadOnly, type Plan } from '@/core/plans/plan';
 import type { ProfileInput } from '@/core/profiles/profile-schema';
+import { refuseOnFailure } from '@/core/refusal';
 
 import { type BackupArchive, getRowCount, openBackupArchive, readPages } from './backup-archive';
 import {

@@ -4,12 +4,14 @@ import { getRefusal } from '@/core/refusal';
 import { reportCrash } from '@/core/telemetry/crash-report';
 import { useServices } from '@/state/services';
 import { useFeedback } from '@/ui/overlays/feedback';
+import { motion } from '@/ui/theme/tokens';
 
 import { describeError } from './error-messages';
 import { openPaywall } from './open-paywall';
 
 export interface Action<Args extends unknown[] = []> {
   run: (...args: Args) => void;
+  /** Becomes `true` only when the task outlasts `motion.loadingDelayMs`. */
   isPending: boolean;
 }
 
@@ -49,11 +51,12 @@ export function useAction<Args extends unknown[]>(
       return;
     }
     isRunningRef.current = true;
-    setIsPending(true);
+    const timeoutId = setTimeout(() => setIsPending(true), motion.loadingDelayMs);
     void task(...args)
       .catch(handleError)
       .finally(() => {
         isRunningRef.current = false;
+        clearTimeout(timeoutId);
         setIsPending(false);
       });
   }

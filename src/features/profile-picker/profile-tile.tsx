@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { ProfileSummary } from '@/core/profiles/profile-summaries';
 import { isActiveSession } from '@/core/timer/timer-session';
 import { CountdownText } from '@/features/common/countdown-text';
+import { usePrefetchedMemberTasks } from '@/state/tasks';
 import { Avatar } from '@/ui/components/avatar';
 import { Text } from '@/ui/components/text';
 import { Column, Row } from '@/ui/layout/stacks';
@@ -59,6 +60,7 @@ export const ProfileTile = memo(function ProfileTile({
   const { tints } = useTheme();
   const { width, height } = useWindowDimensions();
   const { profile } = summary;
+  usePrefetchedMemberTasks(profile.id);
   const { avatarHeightFraction, nameVariant } = SIZES[size];
   const avatarSize = Math.round(
     avatarHeightFraction * height * (width > sizes.contentMaxWidth ? TABLET_SCALE : 1),

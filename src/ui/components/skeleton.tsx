@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 import { Column, Row } from '@/ui/layout/stacks';
+import { useHasElapsed } from '@/ui/motion/use-has-elapsed';
 import { createStyles } from '@/ui/theme/theme';
-import { radius, sizes, spacing } from '@/ui/theme/tokens';
+import { motion, radius, sizes, spacing } from '@/ui/theme/tokens';
 
 import { ListCard } from './card';
 
@@ -19,18 +20,12 @@ const animations = css.create({
   },
 });
 
-/** The outline of a card and a list, shown while a screen's data loads. */
-export function Skeleton(): ReactElement {
+function Outline(): ReactElement {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
 
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={[styles.container, !isMotionReduced && animations.pulse]}
-    >
+    <Animated.View style={[styles.container, !isMotionReduced && animations.pulse]}>
       <View style={styles.card} />
       <ListCard>
         {TITLE_WIDTHS.map((width) => (
@@ -44,6 +39,17 @@ export function Skeleton(): ReactElement {
         ))}
       </ListCard>
     </Animated.View>
+  );
+}
+
+/** The outline of a card and a list, shown while a screen's data loads. */
+export function Skeleton(): ReactElement {
+  const isVisible = useHasElapsed(motion.loadingDelayMs);
+
+  return (
+    <View accessible role="progressbar" aria-label="Loading" style={{ flexGrow: 1 }}>
+      {isVisible && <Outline />}
+    </View>
   );
 }
 

@@ -6,9 +6,9 @@ import { Text } from '@/ui/components/text';
 import { spacing } from '@/ui/theme/tokens';
 
 import { CONTENT_STYLE, useScreenSize, useTabBarClearance } from './dimensions';
+import { TabBarFade } from './page-fade';
 import { ScreenFrame } from './screen-frame';
 import { Column, Row } from './stacks';
-import { TabBarFade } from './page-fade';
 
 interface TabHeaderProps {
   overline: string;

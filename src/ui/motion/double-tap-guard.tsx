@@ -1,9 +1,10 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 
 import { motion } from '@/ui/theme/tokens';
 
 import { EnterView } from './enter-view';
+import { useHasElapsed } from './use-has-elapsed';
 
 /**
  * Ignores touches while its content animates in. It is for content that replaces what was just
@@ -16,12 +17,7 @@ export function DoubleTapGuard({
   style?: ViewStyle;
   children: ReactNode;
 }): ReactElement {
-  const [hasEntered, setHasEntered] = useState(false);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setHasEntered(true), motion.enterMs);
-    return () => clearTimeout(timeoutId);
-  }, []);
+  const hasEntered = useHasElapsed(motion.enterMs);
 
   return (
     <EnterView style={{ ...style, pointerEvents: hasEntered ? 'auto' : 'none' }}>

@@ -18,6 +18,8 @@ export const motion = {
   pressMs: 110,
   enterMs: 240,
   enterOffset: 6,
+  /** Work that ends sooner shows no skeleton or spinner, which would only flicker. */
+  loadingDelayMs: 150,
   spring: { damping: 26, stiffness: 180, mass: 1 },
 } as const;
 
