@@ -49,6 +49,26 @@ export const DASHBOARD_TOURS: Tour[] = [
     },
   },
   {
+    name: 'review-answers',
+    launchOptions: { sample: 'premium' },
+    async run(app, visitStop) {
+      await app.tap('Maya');
+      await app.getText('Minutes for you!').waitFor();
+      await app.tap('Switch profile');
+      await app.unlockParentMode();
+      await app.openTab('Review');
+      await app.tap(/film/i);
+      await app.tap('Mark as given');
+      await app.getText('film night given').waitFor();
+      await app.tap('Feed Biscuit');
+      await visitStop('review-sent-back', 'Fresh water too');
+      await app.closeSheet();
+      await app.lockParentMode();
+      await app.tap('Maya');
+      await visitStop('member-reward-answer', 'It’s a yes!');
+    },
+  },
+  {
     name: 'shortcuts',
     launchOptions: { sample: 'premium' },
     routes: ['/parent/log-task', '/parent/rest-days', '/parent/chart'],

@@ -12,7 +12,7 @@ export const EMPTY_STATE_TOURS: Tour[] = [
       await visitStop('member-activity-empty', 'Nothing here yet');
       await app.goBack();
       await app.openTab('Timer');
-      await visitStop('timer-empty', 'No minutes yet');
+      await visitStop('timer-empty', 'No minutes right now');
       await app.openTab('Rewards');
       await visitStop('member-rewards-empty', 'No rewards yet');
     },

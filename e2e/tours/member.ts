@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import type { Tour } from './tour';
 import { SAMPLE_PHOTO } from '../support/input-files';
 
@@ -112,8 +114,11 @@ export const MEMBER_TOURS: Tour[] = [
       await app.openTab('My day');
       await visitStop('member-home-timer-paused', 'Paused ·');
       await app.openTab('Timer');
-      await app.tap('Resume');
-      await app.getText('Ends at').waitFor();
+      // The button ignores a tap that follows Pause within the double-tap interval.
+      await expect(async () => {
+        await app.tap('Resume');
+        await app.getText('Ends at').waitFor();
+      }).toPass();
       await app.advanceClock(15);
       await visitStop('timer-notification', 'Time’s up, Maya');
       await app.getText('Time’s up, Maya').click();

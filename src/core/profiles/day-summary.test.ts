@@ -1,10 +1,11 @@
 import { approveReports, undoReviews } from '@/core/reports/review-commands';
+import { setRestDays } from '@/core/streaks/rest-days';
 import { startTimer, stopTimer } from '@/core/timer/timer-commands';
 import { createTestFamily, type TestFamily } from '@test/test-family';
 
 import { getYesterdaySummary } from './day-summary';
 
-const EMPTY_SUMMARY = { taskCount: 0, earnedMin: 0, usedMin: 0 };
+const EMPTY_SUMMARY = { taskCount: 0, earnedMin: 0, usedMin: 0, isRestDay: false };
 
 let family: TestFamily;
 
@@ -31,7 +32,7 @@ it("counts yesterday's approved tasks, also when they are approved today", async
 
   await family.runCommand(approveReports, [lateReportId]);
 
-  expect(await getSummary()).toEqual({ taskCount: 2, earnedMin: 25, usedMin: 0 });
+  expect(await getSummary()).toEqual({ taskCount: 2, earnedMin: 25, usedMin: 0, isRestDay: false });
 });
 
 it('leaves out an approval that was undone', async () => {
@@ -74,4 +75,16 @@ describe('a timer that is stopped after midnight', () => {
 
     expect(await getSummary()).toMatchObject({ usedMin: 25 });
   });
+});
+
+it('reports a rest day', async () => {
+  const range = { startDay: '2027-01-03', endDay: '2027-01-03' };
+
+  await family.runCommand(setRestDays, {
+    ...range,
+    profileIds: [family.profileId],
+    isRestDay: true,
+  });
+
+  expect(await getSummary()).toMatchObject({ isRestDay: true });
 });

@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '@/core/context';
 import { ledgerEntries } from '@/core/database/schema';
 import { listDayReports } from '@/core/reports/report-queries';
+import { listRestDays } from '@/core/streaks/rest-days';
 import { addDays, type Day } from '@/core/time/day';
 
 export interface DaySummary {
@@ -10,6 +11,7 @@ export interface DaySummary {
   earnedMin: number;
   /** Timer minutes, less what was returned. */
   usedMin: number;
+  isRestDay: boolean;
 }
 
 async function sumUsedMin({ db }: Context, profileId: string, day: Day): Promise<number> {
@@ -37,5 +39,6 @@ export async function getYesterdaySummary(
     taskCount: awardsMin.length,
     earnedMin: awardsMin.reduce((total, awardedMin) => total + awardedMin, 0),
     usedMin: await sumUsedMin(context, profileId, day),
+    isRestDay: (await listRestDays(context, profileId, { startDay: day, endDay: day })).length > 0,
   };
 }

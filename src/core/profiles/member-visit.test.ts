@@ -1,4 +1,5 @@
 import { undoReviews } from '@/core/reports/review-commands';
+import { giveReward, withdrawRewardRequest } from '@/core/rewards/reward-requests';
 import { createTestFamily, type TestFamily } from '@test/test-family';
 
 import { recordMemberVisit } from './member-visit';
@@ -28,6 +29,31 @@ it('reports an award and a longer streak once', async () => {
 
   expect(await recordVisit()).toMatchObject({ earnedMin: 20, previousStreakDayCount: 0 });
   expect(await recordVisit()).toMatchObject({ earnedMin: 0, previousStreakDayCount: 1 });
+});
+
+describe('with a reward request after the last visit', () => {
+  let requestId: string;
+
+  beforeEach(async () => {
+    await recordVisit();
+    await family.addMinutes({ bankMin: 45 });
+    requestId = await family.addRewardRequest(await family.addReward({ costMin: 45 }));
+  });
+
+  it('reports its decision once', async () => {
+    await family.runCommand(giveReward, requestId);
+
+    expect((await recordVisit()).decidedRequests).toMatchObject([
+      { id: requestId, status: 'given' },
+    ]);
+    expect((await recordVisit()).decidedRequests).toEqual([]);
+  });
+
+  it('does not report its withdrawal', async () => {
+    await family.runCommand(withdrawRewardRequest, requestId);
+
+    expect((await recordVisit()).decidedRequests).toEqual([]);
+  });
 });
 
 it("reports only today's awards without an earlier visit", async () => {

@@ -1,8 +1,9 @@
-import { and, eq, gt, max, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, max, sql } from 'drizzle-orm';
 
 import type { Context } from '@/core/context';
 import type { Core } from '@/core/core';
-import { ledgerEntries, streaks } from '@/core/database/schema';
+import { ledgerEntries, rewardRequests, streaks } from '@/core/database/schema';
+import type { RewardRequest } from '@/core/rewards/reward';
 import type { Services } from '@/core/services';
 import { type FieldValidators, isString, readStoredJson } from '@/core/storage/stored-json';
 import type { Day } from '@/core/time/day';
@@ -18,6 +19,8 @@ export interface VisitChanges {
   /** The minutes that parents have approved since the last visit. */
   earnedMin: number;
   previousStreakDayCount: number;
+  /** The reward requests that parents have given or declined since the last visit. */
+  decidedRequests: RewardRequest[];
 }
 
 const VISIT_VALIDATORS: FieldValidators<Visit> = {
@@ -52,6 +55,27 @@ async function sumEarnedMin(
   return row?.earnedMin ?? 0;
 }
 
+async function listDecidedRequests(
+  { db }: Context,
+  profileId: string,
+  lastVisit: Visit,
+): Promise<RewardRequest[]> {
+  // Every decision writes a ledger entry whose `refId` is the request's id.
+  const newRefIds = db
+    .select({ refId: ledgerEntries.refId })
+    .from(ledgerEntries)
+    .where(gt(ledgerEntries.sequence, lastVisit.lastSequence));
+  const requests = await db
+    .select()
+    .from(rewardRequests)
+    .where(inArray(rewardRequests.id, newRefIds));
+  return requests.filter(
+    (request) =>
+      request.profileId === profileId &&
+      (request.status === 'given' || request.status === 'declined'),
+  );
+}
+
 async function getChangesSinceVisit(
   context: Context,
   profileId: string,
@@ -72,6 +96,7 @@ async function getChangesSinceVisit(
     isFirstVisitToday: lastVisit?.lastRolloverDay !== today,
     earnedMin: await sumEarnedMin(context, profileId, lastVisit),
     previousStreakDayCount: lastVisit?.streakDayCount ?? visit.streakDayCount,
+    decidedRequests: lastVisit ? await listDecidedRequests(context, profileId, lastVisit) : [],
   };
   return { visit, changes };
 }

@@ -54,7 +54,7 @@ export function ExceptionSheet({
     {
       value: null,
       label: 'No allowance',
-      caption: joinCaption('0 min', familyScope),
+      caption: joinCaption('Carried-over minutes stay', familyScope),
       leading: <ExceptionTile />,
     },
     ...ruleConfig.ruleSets.map((ruleSet) => ({

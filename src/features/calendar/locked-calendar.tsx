@@ -25,7 +25,7 @@ export function LockedCalendar({ ruleConfig }: { ruleConfig: RuleConfig }): Reac
       <EmptyState
         illustration="noExceptions"
         title="Some days are different"
-        message="With Premium, any date can have other rules or no allowance: a long journey, a sleepover, a screen-free Sunday."
+        message="With Premium, any date can have other rules or no allowance: a long journey, a sleepover, a day out."
         action={{ label: 'See Premium', onPress: () => openPaywall('calendarExceptions') }}
         isCompact={hasExceptions}
       />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ICON_GROUPS, type IconName } from '@/core/pictures';
 import { PictureTile } from '@/ui/components/picture-tile';
 import { PICTURES } from '@/ui/components/pictures';
+import { Text } from '@/ui/components/text';
 import { Field } from '@/ui/forms/field';
 import { useScreenSize } from '@/ui/layout/dimensions';
 import { Row } from '@/ui/layout/stacks';
@@ -73,10 +74,15 @@ export function IconField({ value, onChange }: IconFieldProps): ReactElement {
         onPress={() => setIsPickerOpen(true)}
         style={styles.preview}
       >
-        <PictureTile name={value} size={84} />
-        <View style={styles.editMark}>
-          <PencilSimpleIcon size={15} weight="bold" color={colors.onPrimary} />
+        <View>
+          <PictureTile name={value} size={84} />
+          <View style={styles.editMark}>
+            <PencilSimpleIcon size={15} weight="bold" color={colors.onPrimary} />
+          </View>
         </View>
+        <Text variant="label" color="primary">
+          Change the picture
+        </Text>
       </Touchable>
       {isPickerOpen && (
         <Sheet
@@ -96,7 +102,7 @@ export function IconField({ value, onChange }: IconFieldProps): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  preview: { alignSelf: 'center' },
+  preview: { alignSelf: 'center', alignItems: 'center', gap: spacing.xs },
   editMark: {
     position: 'absolute',
     right: -10,

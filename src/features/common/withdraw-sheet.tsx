@@ -39,6 +39,7 @@ export function WithdrawSheet({ report, onWithdrawn, onClose }: WithdrawSheetPro
       confirmLabel="Take it back"
       cancelLabel="Keep it"
       isDestructive
+      prefersCancel
       onConfirm={withdrawAction.run}
       onClose={onClose}
     />

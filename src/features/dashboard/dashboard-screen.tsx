@@ -13,6 +13,7 @@ import { TabScreen } from '@/ui/layout/tab-screen';
 import { ActivityFeed } from './activity-feed';
 import { DateNotice } from './date-notice';
 import { ProfileCard } from './profile-card';
+import { ReadOnlyProfilesNotice } from './read-only-profiles-notice';
 import { ReviewSummary } from './review-summary';
 import { isSetupComplete, SetupChecklist } from './setup-checklist';
 import { Shortcuts } from './shortcuts';
@@ -41,6 +42,7 @@ export function DashboardScreen(): ReactElement {
   return (
     <TabScreen overline={formatDay(today, 'long')} title="Today" actions={<LockButton />}>
       <DateNotice />
+      <ReadOnlyProfilesNotice />
       <QueryView query={queueQuery}>
         {(queue) => (
           <>

@@ -23,9 +23,10 @@ import { Column, Row } from '@/ui/layout/stacks';
 
 import { TransferSheet } from './transfer/transfer-sheet';
 
-function describeDay({ taskCount, earnedMin, usedMin }: DaySummary): string {
+function describeDay({ taskCount, earnedMin, usedMin, isRestDay }: DaySummary): string {
+  const emptyDayText = isRestDay ? 'A rest day' : 'A quiet day';
   return taskCount === 0 && usedMin === 0
-    ? 'A quiet day'
+    ? emptyDayText
     : joinCaption(formatCount(taskCount, 'task'), `earned ${earnedMin} min`, `used ${usedMin} min`);
 }
 

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { PROFILE_NAME_MAX_LENGTH } from '@/core/profiles/profile-schema';
 import { NOTE_MAX_LENGTH } from '@/core/reports/report-schema';
 import { approveReports } from '@/core/reports/review-commands';
+import { declineReward } from '@/core/rewards/reward-requests';
 import { TASK_TITLE_MAX_LENGTH } from '@/core/tasks/task-schema';
 import { enterText, press } from '@test/interactions';
 import { renderApp, renderMemberHome, unlockParentMode, waitInBackground } from '@test/render-app';
@@ -114,5 +115,29 @@ describe('Member Home', () => {
     expect(screen.getByText(title)).toBeOnTheScreen();
     expect(screen.getByText(`${name} · `, { exact: false })).toBeOnTheScreen();
     expect(screen.getByText(`“${note}”`)).toBeOnTheScreen();
+  });
+});
+
+describe('answers from a parent', () => {
+  it('shows a reward that was declined since the last visit', async () => {
+    const family = await createTestFamily();
+    await family.addMinutes({ bankMin: 45 });
+    const requestId = await family.addRewardRequest(await family.addReward({ costMin: 45 }));
+    await renderMemberHome(family);
+    await press('Switch profile');
+
+    await family.runCommand(declineReward, requestId);
+    await press(/^Maya/);
+
+    expect(screen.getByText('45 min back')).toBeOnTheScreen();
+  });
+
+  it('says that a report is waiting instead of asking for a task', async () => {
+    const family = await createTestFamily();
+    await family.addReport(await family.addTask());
+
+    await renderMemberHome(family);
+
+    expect(screen.getByText('A parent will check your tasks soon.')).toBeOnTheScreen();
   });
 });

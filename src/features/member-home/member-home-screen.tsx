@@ -17,6 +17,7 @@ import { TabScreen } from '@/ui/layout/tab-screen';
 
 import { BalanceCards } from './balance-cards';
 import { NewDayGreeting } from './new-day-greeting';
+import { RewardAnswers } from './reward-answers';
 import { TaskList } from './task-list';
 import { TodayCard } from './today-card';
 import { useVisitChanges } from './use-visit-changes';
@@ -40,6 +41,7 @@ export function MemberHomeScreen(): ReactElement {
       <TodayCard />
       <BalanceCards />
       {visitChanges?.isFirstVisitToday && <NewDayGreeting />}
+      {visitChanges && <RewardAnswers requests={visitChanges.decidedRequests} />}
       <QueryView query={tasksQuery}>{(tasks) => <TaskList {...tasks} />}</QueryView>
       <ListCard>
         <ButtonRow

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMedium';
+import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { type ReactElement, useState } from 'react';
 
@@ -100,7 +101,7 @@ export function AvailableTaskRow({ progress }: { progress: TaskProgress }): Reac
         `+${formatTaskValue(task)}`,
         countedReports.length > 0 && `${task.dailyLimit - countedReports.length} more today`,
       )}
-      trailing={<ActionLabel label="I did it" />}
+      trailing={<ActionLabel label="I did it" icon={PaperPlaneTiltIcon} />}
       onPress={() => router.navigate(getReportHref({ profileId, taskId: task.id }))}
     />
   );

@@ -9,6 +9,7 @@ import { dismissEndedTimer } from '@/core/timer/timer-commands';
 import { isActiveSession, type TimerSession } from '@/core/timer/timer-session';
 import { describeStreak, getMascotStage } from '@/features/common/streak-display';
 import { useAction } from '@/features/common/use-action';
+import { useNoMinutesHint } from '@/features/common/use-no-minutes-hint';
 import { useCore } from '@/state/core';
 import { useMember } from '@/state/profiles';
 import { useRemainingSec } from '@/state/timer';
@@ -39,6 +40,7 @@ function ActiveTimerButton({
 function TimerAction(): ReactElement {
   const { runCommand } = useCore();
   const { profile, balance, timerSession } = useMember();
+  const noMinutesHint = useNoMinutesHint();
   const openTimer = (): void => router.navigate(`/member/${profile.id}/timer`);
   const startAction = useAction(async () => {
     // The timer screen would show the ended session instead of Start.
@@ -52,13 +54,7 @@ function TimerAction(): ReactElement {
     return <ActiveTimerButton session={timerSession} onPress={openTimer} />;
   }
   if (balance.todayMin === 0) {
-    return (
-      <Text color="onSummary">
-        {balance.bankMin > 0
-          ? 'Ask a parent for minutes from your bank.'
-          : 'Finish a task to earn some minutes.'}
-      </Text>
-    );
+    return <Text color="onSummary">{noMinutesHint}</Text>;
   }
   return (
     <Button

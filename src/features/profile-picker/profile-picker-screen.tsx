@@ -10,7 +10,7 @@ import { usePendingReviewCount } from '@/state/reports';
 import { CountBadge } from '@/ui/components/count-badge';
 import { HeaderButton } from '@/ui/components/header-button';
 import { GardenScene } from '@/ui/illustrations/garden-scene';
-import { CONTENT_STYLE } from '@/ui/layout/dimensions';
+import { CONTENT_STYLE, useScreenSize } from '@/ui/layout/dimensions';
 import { Grid } from '@/ui/layout/grid';
 import { ScreenFrame } from '@/ui/layout/screen-frame';
 import { TabHeader } from '@/ui/layout/tab-screen';
@@ -20,6 +20,7 @@ import { ProfileTile } from './profile-tile';
 import { SingleProfileTile } from './single-profile-tile';
 
 const SCENE_HEIGHT_FRACTION = 0.24;
+const THREE_COLUMN_MIN_WIDTH = 480;
 
 function ParentButton(): ReactElement {
   const pendingCount = usePendingReviewCount() ?? 0;
@@ -40,9 +41,11 @@ function ParentButton(): ReactElement {
 export function ProfilePickerScreen(): ReactElement {
   const family = useFamily();
   const { height } = useWindowDimensions();
+  const { contentWidth } = useScreenSize();
   const summaries = (useProfileSummaries().data ?? []).filter(({ profile }) => !profile.isReadOnly);
   const longestStreak = Math.max(0, ...summaries.map(({ streak }) => streak.current));
-  const Tile = summaries.length === 1 ? SingleProfileTile : ProfileTile;
+  const needsThirdColumn = summaries.length > 4 && contentWidth >= THREE_COLUMN_MIN_WIDTH;
+  const columnCount = needsThirdColumn ? 3 : Math.min(2, summaries.length);
 
   return (
     <ScreenFrame>
@@ -53,13 +56,14 @@ export function ProfilePickerScreen(): ReactElement {
       >
         <View style={styles.content}>
           <TabHeader overline={family.name} title="Who’s here?" actions={<ParentButton />} />
-          <Grid
-            minCellWidth={132}
-            maxColumnCount={summaries.length > 4 ? 3 : Math.min(2, summaries.length)}
-          >
-            {summaries.map((summary) => (
-              <Tile key={summary.profile.id} summary={summary} />
-            ))}
+          <Grid minCellWidth={132} maxColumnCount={columnCount}>
+            {summaries.map((summary) =>
+              columnCount === 1 ? (
+                <SingleProfileTile key={summary.profile.id} summary={summary} />
+              ) : (
+                <ProfileTile key={summary.profile.id} summary={summary} columnCount={columnCount} />
+              ),
+            )}
           </Grid>
         </View>
         <GardenScene

@@ -10,17 +10,14 @@ import { CountdownText } from '@/features/common/countdown-text';
 import { usePrefetchedMemberTasks } from '@/state/tasks';
 import { Avatar } from '@/ui/components/avatar';
 import { Text } from '@/ui/components/text';
+import { useScreenSize } from '@/ui/layout/dimensions';
 import { Column, Row } from '@/ui/layout/stacks';
 import { Touchable } from '@/ui/motion/touchable';
 import { useTheme } from '@/ui/theme/theme';
-import { radius, sizes, spacing } from '@/ui/theme/tokens';
+import { radius, spacing } from '@/ui/theme/tokens';
 
-const TABLET_SCALE = 1.4;
-
-const SIZES = {
-  regular: { avatarHeightFraction: 0.13, nameVariant: 'heading' },
-  large: { avatarHeightFraction: 0.21, nameVariant: 'title' },
-} as const;
+const AVATAR_WIDTH_FRACTION = 0.6;
+const MAX_AVATAR_HEIGHT_FRACTION = 0.21;
 
 function TileStatus({ summary }: { summary: ProfileSummary }): ReactElement {
   const { tints } = useTheme();
@@ -48,22 +45,23 @@ function TileStatus({ summary }: { summary: ProfileSummary }): ReactElement {
 
 interface ProfileTileProps {
   summary: ProfileSummary;
-  size?: keyof typeof SIZES;
+  columnCount: number;
   children?: ReactNode;
 }
 
 export const ProfileTile = memo(function ProfileTile({
   summary,
-  size = 'regular',
+  columnCount,
   children,
 }: ProfileTileProps): ReactElement {
   const { tints } = useTheme();
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const { contentWidth } = useScreenSize();
   const { profile } = summary;
   usePrefetchedMemberTasks(profile.id);
-  const { avatarHeightFraction, nameVariant } = SIZES[size];
-  const avatarSize = Math.round(
-    avatarHeightFraction * height * (width > sizes.contentMaxWidth ? TABLET_SCALE : 1),
+  const avatarSize = Math.min(
+    (contentWidth / columnCount) * AVATAR_WIDTH_FRACTION,
+    height * MAX_AVATAR_HEIGHT_FRACTION,
   );
 
   return (
@@ -71,9 +69,14 @@ export const ProfileTile = memo(function ProfileTile({
       onPress={() => router.navigate(`/member/${profile.id}`)}
       style={[styles.tile, { backgroundColor: tints[profile.colour].background }]}
     >
-      <Avatar profile={profile} size={avatarSize} isOnTint />
+      <Avatar profile={profile} size={Math.round(avatarSize)} isOnTint />
       <Column gap="xxs" align="center" style={styles.text}>
-        <Text variant={nameVariant} align="center" numberOfLines={2} style={styles.text}>
+        <Text
+          variant={columnCount === 1 ? 'title' : 'heading'}
+          align="center"
+          numberOfLines={2}
+          style={styles.text}
+        >
           {profile.name}
         </Text>
         <TileStatus summary={summary} />

@@ -20,7 +20,7 @@ export function SingleProfileTile({ summary }: { summary: ProfileSummary }): Rea
   const toDoCount = useMemberTasks(summary.profile.id).data?.todayTasks.filter(isIncomplete).length;
 
   return (
-    <ProfileTile summary={summary} size="large">
+    <ProfileTile summary={summary} columnCount={1}>
       <View style={styles.preview}>
         <ListRow
           title={toDoCount ? `${formatCount(toDoCount, 'task')} to do` : 'See my day'}

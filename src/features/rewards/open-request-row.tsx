@@ -37,6 +37,7 @@ export function OpenRequestRow({ request }: { request: RewardRequest }): ReactEl
           message={`Changed your mind? You get the ${request.costMin} min back to spend.`}
           confirmLabel="Take it back"
           cancelLabel="Keep waiting"
+          prefersCancel
           onConfirm={withdrawAction.run}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -1,3 +1,4 @@
+import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -70,7 +71,7 @@ export function RewardCard({ reward, spendableMin, onPress }: RewardCardProps): 
             <Text variant="label" color="textSecondary">{`${missingMin} to go`}</Text>
           </Column>
         ) : (
-          <ActionLabel label="Ask for it" />
+          <ActionLabel label="Ask for it" icon={PaperPlaneTiltIcon} />
         )}
       </Card>
     </Touchable>

@@ -3,6 +3,7 @@ import { useController, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import type { CarryMode } from '@/core/rules/rule-set';
 import { type RuleSetInput, ruleSetFieldsSchema } from '@/core/rules/rule-set-schema';
+import { Banner } from '@/ui/components/banner';
 import { ListCard } from '@/ui/components/card';
 import { Text } from '@/ui/components/text';
 import { FormStepperRow } from '@/ui/forms/form-fields';
@@ -50,6 +51,12 @@ export function DayRulesFields({ form, hasOtherRuleSets }: DayRulesFieldsProps):
         <FormStepperRow control={control} {...NUMBER_FIELDS.allowance} />
         <FormStepperRow control={control} {...NUMBER_FIELDS.maxAvailable} />
       </ListCard>
+      {allowanceMin > maxAvailableMin && (
+        <Banner
+          tone="warning"
+          message="The allowance is more than fits in one day, so the rest goes to the bank."
+        />
+      )}
       <Section title="Unused time at midnight">
         <SegmentedControl
           label="Unused time at midnight"

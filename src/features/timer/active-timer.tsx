@@ -26,6 +26,7 @@ import { Text } from '@/ui/components/text';
 import { useScreenSize } from '@/ui/layout/dimensions';
 import { Column, Row } from '@/ui/layout/stacks';
 import { useFeedback } from '@/ui/overlays/feedback';
+import { motion } from '@/ui/theme/tokens';
 
 import { TimerRing } from './timer-ring';
 
@@ -83,9 +84,11 @@ export function ActiveTimer({ session }: { session: TimerSession }): ReactElemen
   const isFocused = useIsFocused();
   const isRunning = session.state === 'running';
 
-  const toggleAction = useAction(() =>
-    runCommand(isRunning ? pauseTimer : resumeTimer, session.profileId),
-  );
+  const toggleAction = useAction(async () => {
+    await runCommand(isRunning ? pauseTimer : resumeTimer, session.profileId);
+    // The action ignores taps until it ends, so that a double tap on Pause does not resume.
+    await new Promise((resolve) => setTimeout(resolve, motion.doubleTapMs));
+  });
   const stopAction = useAction(async () => {
     const refund = await runCommand(stopTimer, session.profileId);
     showSuccess(`Stopped. You got ${describeRefund(refund)}.`);

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { type ReactElement, useEffect } from 'react';
 
 import { formatCount } from '@/core/format/quantities';
@@ -27,7 +28,7 @@ export function EndedTimer({ session }: { session: TimerSession }): ReactElement
       illustration="timerEnded"
       title={TITLE}
       message={`That was your ${formatCount(session.debitMin, 'minute')}. Have a big stretch and look out of the window.`}
-      action={{ label: 'Done', onPress: dismissAction.run }}
+      action={{ label: 'Done', icon: CheckIcon, onPress: dismissAction.run }}
     />
   );
 }

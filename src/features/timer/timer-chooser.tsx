@@ -1,12 +1,12 @@
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { type ReactElement, useState } from 'react';
 
+import type { NotificationService } from '@/core/services/notifications';
 import { startTimer } from '@/core/timer/timer-commands';
 import { createWholeNumberSchema, findInputError } from '@/core/validation';
 import { useAction } from '@/features/common/use-action';
 import { useFamily } from '@/state/app-status';
 import { useCore } from '@/state/core';
-import { useAlertStatus } from '@/state/notifications';
 import { useMember } from '@/state/profiles';
 import { Banner } from '@/ui/components/banner';
 import { Button } from '@/ui/components/button';
@@ -21,10 +21,16 @@ import { TimerRing } from './timer-ring';
 const PRESETS_MIN = [5, 10, 15, 30, 45, 60];
 const PRESET_COUNT = 3;
 
+/** Android would show its prompt a second time after a denial. */
+async function requestPermissionOnce(notifications: NotificationService): Promise<void> {
+  if ((await notifications.getPermission()) === 'undetermined') {
+    await notifications.requestPermission();
+  }
+}
+
 export function TimerChooser(): ReactElement {
   const { services, runCommand } = useCore();
   const { timerEndAlert } = useFamily();
-  const { data: alertStatus } = useAlertStatus();
   const { profile, balance } = useMember();
   const { isShort } = useScreenSize();
   const [chosenMin, setChosenMin] = useState<number | null>(null);
@@ -37,9 +43,9 @@ export function TimerChooser(): ReactElement {
   ];
 
   const startAction = useAction(async () => {
-    if (timerEndAlert && alertStatus?.permission === 'undetermined') {
+    if (timerEndAlert) {
       // The timer starts whatever the answer.
-      await services.notifications.requestPermission().catch(() => undefined);
+      await requestPermissionOnce(services.notifications).catch(() => undefined);
     }
     await runCommand(startTimer, profile.id, minutes);
     playHaptic('success');

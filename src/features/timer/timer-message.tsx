@@ -1,3 +1,4 @@
+import type { Icon } from 'phosphor-react-native';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/ui/components/button';
@@ -12,7 +13,7 @@ interface TimerMessageProps {
   illustration: IllustrationName;
   title: string;
   message: string;
-  action: LabelledAction;
+  action: LabelledAction & { icon: Icon };
 }
 
 /** Fills the timer screen when there is nothing to count down. */
@@ -30,7 +31,7 @@ export function TimerMessage({
         <EnterView animation="pop">
           <Illustration name={illustration} size={isShort ? 160 : 260} />
         </EnterView>
-        <Column gap="xs" style={{ maxWidth: 300 }}>
+        <Column gap="xs" style={{ maxWidth: 330 }}>
           <Text
             variant={isShort ? 'headline' : 'title'}
             color="onSummary"

@@ -63,6 +63,17 @@ describe('Timer', () => {
     expect(screen.queryByRole('timer')).toBeNull();
   });
 
+  it('ignores the second tap of a double tap on Pause', async () => {
+    await openTimer();
+    await press('Start');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Pause' }));
+    await flushUpdates(motion.doubleTapMs / 2);
+    await press('Resume');
+
+    expect(screen.getByText('Paused')).toBeOnTheScreen();
+  });
+
   it('keeps counting while the app is closed', async () => {
     const services = await openTimer();
     await press('Start');

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
+import { SunIcon } from 'phosphor-react-native/src/icons/Sun';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AlertBanner } from '@/features/common/alert-banner';
+import { useNoMinutesHint } from '@/features/common/use-no-minutes-hint';
 import { useFamily } from '@/state/app-status';
 import { useMember } from '@/state/profiles';
 import { Avatar } from '@/ui/components/avatar';
@@ -23,6 +25,7 @@ import { TimerMessage } from './timer-message';
 
 function TimerContent(): ReactElement {
   const { profile, balance, timerSession } = useMember();
+  const noMinutesHint = useNoMinutesHint();
 
   if (timerSession) {
     return timerSession.state === 'ended' ? (
@@ -37,13 +40,13 @@ function TimerContent(): ReactElement {
   return (
     <TimerMessage
       illustration="noMinutes"
-      title="No minutes yet"
-      message={
-        balance.bankMin > 0
-          ? `You have ${balance.bankMin} min in your bank. Ask a parent to move some to today.`
-          : 'Finish a task to earn some.'
-      }
-      action={{ label: 'See my tasks', onPress: () => router.navigate(`/member/${profile.id}`) }}
+      title="No minutes right now"
+      message={noMinutesHint}
+      action={{
+        label: 'See my tasks',
+        icon: SunIcon,
+        onPress: () => router.navigate(`/member/${profile.id}`),
+      }}
     />
   );
 }

@@ -5,8 +5,9 @@ import { Text } from '@/ui/components/text';
 import { useAnnouncement } from '@/ui/components/use-announcement';
 import { Confetti } from '@/ui/motion/confetti';
 import { EnterView } from '@/ui/motion/enter-view';
+import { useHasElapsed } from '@/ui/motion/use-has-elapsed';
 import { createStyles } from '@/ui/theme/theme';
-import { radius, shadows, spacing } from '@/ui/theme/tokens';
+import { motion, radius, shadows, spacing } from '@/ui/theme/tokens';
 
 export interface CelebrationMessage {
   picture: ReactElement;
@@ -22,12 +23,14 @@ export function Celebration({
   onHide,
 }: CelebrationMessage & { onHide: () => void }): ReactElement {
   const styles = useStyles();
+  const acceptsTaps = useHasElapsed(motion.doubleTapMs);
   useAnnouncement(`${title} ${text}`);
 
   return (
     <Pressable
       role="button"
       accessibilityHint="Closes this message"
+      disabled={!acceptsTaps}
       onPress={onHide}
       style={styles.scrim}
     >

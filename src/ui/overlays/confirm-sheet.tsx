@@ -12,6 +12,8 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'children'> {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Makes cancelling the main button, for a child who taps it without reading. */
+  prefersCancel?: boolean;
   onConfirm: () => void;
 }
 
@@ -20,20 +22,29 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
+  prefersCancel = false,
   onConfirm,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
+  const mainVariant = isDestructive ? 'danger' : 'primary';
+  const plainVariant = isDestructive ? 'plainDanger' : 'plain';
+  const confirmProps = { label: confirmLabel, onPress: onConfirm };
+  const cancelProps = { label: cancelLabel, onPress: sheetProps.onClose };
+
   return (
     <Sheet {...sheetProps}>
       <Text color="textSecondary">{message}</Text>
-      <Column gap="xxs">
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          onPress={onConfirm}
-        />
-        <Button label={cancelLabel} variant="plain" onPress={sheetProps.onClose} />
-      </Column>
+      {prefersCancel ? (
+        <Column gap="xxs">
+          <Button {...cancelProps} />
+          <Button {...confirmProps} variant={plainVariant} />
+        </Column>
+      ) : (
+        <Column gap="xxs">
+          <Button {...confirmProps} variant={mainVariant} />
+          <Button {...cancelProps} variant="plain" />
+        </Column>
+      )}
     </Sheet>
   );
 }

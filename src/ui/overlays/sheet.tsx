@@ -21,9 +21,10 @@ import { IconButton } from '@/ui/components/icon-button';
 import { Text } from '@/ui/components/text';
 import { useBottomInset } from '@/ui/layout/dimensions';
 import { Row } from '@/ui/layout/stacks';
+import { useHasElapsed } from '@/ui/motion/use-has-elapsed';
 import { useBackButton } from '@/ui/navigation/use-back-button';
 import { createStyles } from '@/ui/theme/theme';
-import { radius, sizes, spacing } from '@/ui/theme/tokens';
+import { motion, radius, sizes, spacing } from '@/ui/theme/tokens';
 
 import { RegisterSheetContext } from './sheet-provider';
 import { SheetScrollView } from './sheet-scroll-view';
@@ -33,9 +34,11 @@ export const IsInSheetContext = createContext(false);
 // The library's own backdrop, background and handle announce themselves as "Bottom Sheet".
 function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>): ReactElement {
   const styles = useStyles();
+  // The second tap of a double tap would close the sheet that the first one opened.
+  const acceptsTaps = useHasElapsed(motion.doubleTapMs);
   return (
     <BottomSheetBackdrop
-      pressBehavior="close"
+      pressBehavior={acceptsTaps ? 'close' : 0}
       {...props}
       accessible={false}
       appearsOnIndex={0}

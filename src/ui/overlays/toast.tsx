@@ -40,7 +40,14 @@ export function Toast({
           weight="fill"
           color={tone === 'error' ? colors.accent : colors.onInverse}
         />
-        <Text variant="label" color="onInverse" role="alert" style={styles.text}>
+        <Text
+          variant="label"
+          color="onInverse"
+          role="alert"
+          suppressHighlighting
+          onPress={onHide}
+          style={styles.text}
+        >
           {text}
         </Text>
         {action && (
@@ -66,10 +73,9 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.sm,
     minHeight: sizes.mainButton,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
     borderRadius: radius.card,
     backgroundColor: colors.inverse,
     boxShadow: shadows.floating,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.md },
 }));

@@ -16,6 +16,8 @@ export const sizes = {
 export const motion = {
   pressScale: 0.97,
   pressMs: 110,
+  /** A second tap within this time is taken for part of a double tap. */
+  doubleTapMs: 350,
   enterMs: 240,
   enterOffset: 6,
   /** Work that ends sooner shows no skeleton or spinner, which would only flicker. */
