@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { createContext } from 'react';
 
 import type { Core, Query } from '@/core/core';
@@ -28,4 +29,17 @@ export function useCoreQuery<Args extends unknown[], Result>(
   ...args: Args
 ): UseQueryResult<Result> {
   return useQuery(getQueryOptions(useCore(), name, query, ...args));
+}
+
+/** Keeps a query cached while the calling screen is in front, without rendering for its changes. */
+export function usePrefetchedQuery<Args extends unknown[], Result>(
+  name: QueryName,
+  query: Query<Args, Result>,
+  ...args: Args
+): void {
+  useQuery({
+    ...getQueryOptions(useCore(), name, query, ...args),
+    subscribed: useIsFocused(),
+    notifyOnChangeProps: [],
+  });
 }

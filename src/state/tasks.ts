@@ -1,5 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import {
   getMemberTasks,
@@ -11,7 +10,7 @@ import type { Task } from '@/core/tasks/task';
 import { listTasks } from '@/core/tasks/task-queries';
 import type { Day } from '@/core/time/day';
 
-import { getQueryOptions, useCore, useCoreQuery } from './core';
+import { useCoreQuery, usePrefetchedQuery } from './core';
 
 export function useTasks(): UseQueryResult<Task[]> {
   return useCoreQuery('tasks', listTasks);
@@ -21,13 +20,8 @@ export function useMemberTasks(profileId: string): UseQueryResult<MemberTasks> {
   return useCoreQuery('memberTasks', getMemberTasks, profileId);
 }
 
-/** Loads a member's tasks while the calling screen is in front, so that their day opens filled. */
 export function usePrefetchedMemberTasks(profileId: string): void {
-  useQuery({
-    ...getQueryOptions(useCore(), 'memberTasks', getMemberTasks, profileId),
-    subscribed: useIsFocused(),
-    notifyOnChangeProps: [],
-  });
+  usePrefetchedQuery('memberTasks', getMemberTasks, profileId);
 }
 
 export function useTaskProgress(profileId: string, day: Day): UseQueryResult<TaskProgress[]> {

@@ -12,6 +12,7 @@ import type { ProfileSummary } from '@/core/profiles/profile-summaries';
 import { isActiveSession } from '@/core/timer/timer-session';
 import { CountdownText } from '@/features/common/countdown-text';
 import { describeStreak } from '@/features/common/streak-display';
+import { usePrefetchedTransferLimits } from '@/state/ledger';
 import { useYesterdaySummary } from '@/state/profiles';
 import { useReviewQueue } from '@/state/reports';
 import { Avatar } from '@/ui/components/avatar';
@@ -64,6 +65,7 @@ export const ProfileCard = memo(function ProfileCard({
   const { profile, balance } = summary;
   const { data: yesterday } = useYesterdaySummary(profile.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  usePrefetchedTransferLimits(profile.id);
 
   return (
     <Card>

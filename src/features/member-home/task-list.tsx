@@ -7,6 +7,7 @@ import { Card, ListCard } from '@/ui/components/card';
 import { EmptyState } from '@/ui/components/empty-state';
 import { Text } from '@/ui/components/text';
 import { Illustration } from '@/ui/illustrations/illustration';
+import { AfterFirstFrame } from '@/ui/layout/after-first-frame';
 import { Section } from '@/ui/layout/section';
 import { Column, Row } from '@/ui/layout/stacks';
 import { useTheme } from '@/ui/theme/theme';
@@ -60,6 +61,20 @@ function TodayTasks({ tasks }: { tasks: TaskProgress[] }): ReactElement {
 
   const doneCount = tasks.length - tasks.filter(isIncomplete).length;
   const groups = groupByTimeOfDay(tasks, ({ task }) => task.timeOfDay);
+  const [firstGroup, ...laterGroups] = groups.map(({ label, icon: GroupIcon, items }) => (
+    <Column key={label} gap="xs">
+      {groups.length > 1 && (
+        <Row gap="xs">
+          <GroupIcon size={18} weight="duotone" color={colors.textSecondary} />
+          <Text variant="overline" color="textSecondary" role="heading">
+            {label}
+          </Text>
+        </Row>
+      )}
+      <ListCard>{items.flatMap(renderTask)}</ListCard>
+    </Column>
+  ));
+
   return (
     <Section
       title="My tasks"
@@ -71,19 +86,8 @@ function TodayTasks({ tasks }: { tasks: TaskProgress[] }): ReactElement {
       }
     >
       {doneCount === tasks.length && <AllDoneCard />}
-      {groups.map(({ label, icon: GroupIcon, items }) => (
-        <Column key={label} gap="xs">
-          {groups.length > 1 && (
-            <Row gap="xs">
-              <GroupIcon size={18} weight="duotone" color={colors.textSecondary} />
-              <Text variant="overline" color="textSecondary" role="heading">
-                {label}
-              </Text>
-            </Row>
-          )}
-          <ListCard>{items.flatMap(renderTask)}</ListCard>
-        </Column>
-      ))}
+      {firstGroup}
+      <AfterFirstFrame>{laterGroups}</AfterFirstFrame>
     </Section>
   );
 }

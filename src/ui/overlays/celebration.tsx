@@ -3,6 +3,7 @@ import { Pressable } from 'react-native';
 
 import { Text } from '@/ui/components/text';
 import { useAnnouncement } from '@/ui/components/use-announcement';
+import { AfterFirstFrame } from '@/ui/layout/after-first-frame';
 import { Confetti } from '@/ui/motion/confetti';
 import { EnterView } from '@/ui/motion/enter-view';
 import { useHasElapsed } from '@/ui/motion/use-has-elapsed';
@@ -34,7 +35,9 @@ export function Celebration({
       onPress={onHide}
       style={styles.scrim}
     >
-      <Confetti />
+      <AfterFirstFrame>
+        <Confetti />
+      </AfterFirstFrame>
       <EnterView animation="pop" style={styles.card}>
         {picture}
         <Text variant="headline" align="center" style={styles.title}>

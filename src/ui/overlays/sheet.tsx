@@ -15,6 +15,7 @@ import {
   useRef,
 } from 'react';
 import { AccessibilityInfo, Keyboard, useWindowDimensions, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/ui/components/icon-button';
@@ -28,6 +29,9 @@ import { motion, radius, sizes, spacing } from '@/ui/theme/tokens';
 
 import { RegisterSheetContext } from './sheet-provider';
 import { SheetScrollView } from './sheet-scroll-view';
+
+// The library's default spring on iOS takes four frames to bring the sheet into view.
+const SLIDE_ANIMATION = { duration: motion.sheetMs, easing: Easing.out(Easing.exp) };
 
 export const IsInSheetContext = createContext(false);
 
@@ -127,6 +131,7 @@ export function Sheet({
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      animationConfigs={SLIDE_ANIMATION}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture

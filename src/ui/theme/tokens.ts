@@ -20,6 +20,7 @@ export const motion = {
   doubleTapMs: 350,
   enterMs: 240,
   enterOffset: 6,
+  sheetMs: 320,
   /** Work that ends sooner shows no skeleton or spinner, which would only flicker. */
   loadingDelayMs: 150,
   spring: { damping: 26, stiffness: 180, mass: 1 },

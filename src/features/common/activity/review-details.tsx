@@ -104,7 +104,7 @@ export function ReviewedReportDetails({ report, onUndone }: ReviewedReportProps)
   return (
     <>
       <Card>
-        <DetailText label="Done" text={formatRelativeDay(report.day, 'long')} />
+        <DetailText label="Day of the task" text={formatRelativeDay(report.day, 'long')} />
         <DetailText label="Note" text={report.note} />
         <DetailText label="Review" text={describeReview(report)} />
         <DetailText label="Your comment" text={report.parentComment} />
