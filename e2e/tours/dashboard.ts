@@ -53,7 +53,7 @@ export const DASHBOARD_TOURS: Tour[] = [
     launchOptions: { sample: 'premium' },
     async run(app, visitStop) {
       await app.tap('Maya');
-      await app.getText('Minutes for you!').waitFor();
+      await app.waitForCelebration();
       await app.tap('Switch profile');
       await app.unlockParentMode();
       await app.openTab('Review');

@@ -9,6 +9,7 @@ export const MEMBER_TOURS: Tour[] = [
     launchOptions: { sample: 'premium', deny: 'camera,gallery' },
     async run(app, visitStop) {
       await app.tap('Maya');
+      await app.waitForCelebration();
       await app.tap('Tidy my room');
       await visitStop('report-withdraw', 'Sent this by mistake?');
       await app.closeSheet();
@@ -36,6 +37,7 @@ export const MEMBER_TOURS: Tour[] = [
     launchOptions: { sample: 'premium' },
     async run(app, visitStop) {
       await app.tap('Maya');
+      await app.waitForCelebration();
       await app.openTab('Rewards');
       await app.tap('Saving for');
       await visitStop('member-reward-goal', 'Stop saving for this');
@@ -103,6 +105,7 @@ export const MEMBER_TOURS: Tour[] = [
     launchOptions: { sample: 'premium', deny: 'exactAlarms' },
     async run(app, visitStop) {
       await app.tap('Maya');
+      await app.waitForCelebration();
       await app.openTab('Timer');
       await app.fillField('Minutes', '999');
       await visitStop('timer-error', 'Maya’s timer');
