@@ -3,8 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { ProfileInput } from '@/core/profiles/profile-schema';
 import type { RewardInput } from '@/core/rewards/reward-schema';
 import { INITIAL_RULES, type RuleSet } from '@/core/rules/rule-set';
-import type { TaskInput } from '@/core/tasks/task-schema';
-import { WEEKDAYS } from '@/core/time/day';
+import { DEFAULT_TASK_OPTIONS, type TaskInput } from '@/core/tasks/task-schema';
 
 export const TEST_PIN = '2468';
 export const TEST_RECOVERY = { question: 'What was my first job?', answer: 'Paper round' };
@@ -19,13 +18,7 @@ export function buildTask(overrides: Partial<TaskInput> = {}): TaskInput {
     title: 'Tidy my room',
     icon: 'broom',
     valueMin: 20,
-    countable: false,
-    dailyLimit: 1,
-    weekdays: [...WEEKDAYS],
-    timeOfDay: 'anyTime',
-    assignedProfileIds: [],
-    isShared: false,
-    active: true,
+    ...DEFAULT_TASK_OPTIONS,
     ...overrides,
   };
 }

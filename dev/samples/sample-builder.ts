@@ -15,8 +15,8 @@ import type { RuleSetInput } from '@/core/rules/rule-set-schema';
 import type { Services } from '@/core/services';
 import { importPack, type PackId } from '@/core/tasks/packs';
 import { saveTask } from '@/core/tasks/task-commands';
-import type { TaskInput } from '@/core/tasks/task-schema';
-import { addDays, type Day, getLocalDay, WEEKDAYS } from '@/core/time/day';
+import { DEFAULT_TASK_OPTIONS, type TaskInput } from '@/core/tasks/task-schema';
+import { addDays, type Day, getLocalDay } from '@/core/time/day';
 import { getDayStart } from '@/core/time/day-start';
 import { MS_PER_HOUR, MS_PER_MIN } from '@/core/time/duration';
 
@@ -111,13 +111,7 @@ export class SampleBuilder {
     const id = this.createId();
     await this.core.runCommand(saveTask, {
       id,
-      countable: false,
-      dailyLimit: 1,
-      weekdays: [...WEEKDAYS],
-      timeOfDay: 'anyTime',
-      assignedProfileIds: [],
-      isShared: false,
-      active: true,
+      ...DEFAULT_TASK_OPTIONS,
       ...task,
     });
     return id;

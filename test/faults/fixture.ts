@@ -2,7 +2,7 @@ import { saveEntitlement } from '@/core/billing/entitlement';
 import { updateSettings } from '@/core/family/family-commands';
 import { transferMinutes } from '@/core/ledger/transfers';
 import { pauseTimer, startTimer } from '@/core/timer/timer-commands';
-import { createTestFamily } from '@test/test-family';
+import { createTestFamily, type TestFamily } from '@test/test-family';
 
 export const FIXTURE_DAY = '2027-01-04';
 
@@ -14,7 +14,7 @@ export type Fixture = Awaited<ReturnType<typeof createFixture>>;
  */
 export async function createFixture() {
   const family = await createTestFamily({ plan: 'premium' });
-  const { profileId, services, runCommand } = family;
+  const { services, runCommand } = family;
   services.clock.setTime(`${FIXTURE_DAY}T23:55:00Z`);
   await runCommand(saveEntitlement, {
     ...(await services.billing.getEntitlement()),
@@ -29,6 +29,12 @@ export async function createFixture() {
 
   await family.setDefaultRules({ allowanceMin: 30, carryMode: 'capped', carryCapMin: 10 });
   await family.addMinutes({ todayMin: 40, bankMin: 200 });
+  return addScenarioRows(family, siblingId);
+}
+
+/** Adds a transfer, a pending report and a reward request for `family.profileId`. */
+export async function addScenarioRows(family: TestFamily, siblingId: string) {
+  const { profileId, services, runCommand } = family;
   const transferId = 'transfer';
   await runCommand(transferMinutes, { refId: transferId, profileId, type: 'toToday', minutes: 5 });
 

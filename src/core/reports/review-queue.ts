@@ -54,6 +54,10 @@ export async function getReviewQueue(context: Context): Promise<ReviewQueue> {
   };
 }
 
+export function listPendingItems(queue: ReviewQueue): (QueueReport | PendingRewardRequest)[] {
+  return [...queue.reports, ...queue.rewardRequests];
+}
+
 export function countPendingReviews(queue: ReviewQueue): number {
   return queue.reports.length + queue.rewardRequests.length;
 }

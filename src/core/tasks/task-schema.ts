@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { WEEKDAYS } from '@/core/time/day';
 import {
   createRequiredTextSchema,
   createWholeNumberSchema,
@@ -28,3 +29,13 @@ export const taskSchema = z.object({
   active: z.boolean(),
 });
 export type TaskInput = z.infer<typeof taskSchema>;
+
+export const DEFAULT_TASK_OPTIONS: Omit<TaskInput, 'id' | 'title' | 'icon' | 'valueMin'> = {
+  countable: false,
+  dailyLimit: 1,
+  weekdays: [...WEEKDAYS],
+  timeOfDay: 'anyTime',
+  assignedProfileIds: [],
+  isShared: false,
+  active: true,
+};

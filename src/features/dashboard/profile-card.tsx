@@ -9,6 +9,7 @@ import { formatCount } from '@/core/format/quantities';
 import { BUCKETS } from '@/core/ledger/ledger-entry';
 import type { DaySummary } from '@/core/profiles/day-summary';
 import type { ProfileSummary } from '@/core/profiles/profile-summaries';
+import { listPendingItems } from '@/core/reports/review-queue';
 import { isActiveSession } from '@/core/timer/timer-session';
 import { CountdownText } from '@/features/common/countdown-text';
 import { describeStreak } from '@/features/common/streak-display';
@@ -34,7 +35,7 @@ function describeDay({ taskCount, earnedMin, usedMin, isRestDay }: DaySummary): 
 function StatusLines({ summary }: { summary: ProfileSummary }): ReactElement {
   const { profile, streak, timerSession } = summary;
   const { data: queue } = useReviewQueue();
-  const pendingItems = queue ? [...queue.reports, ...queue.rewardRequests] : [];
+  const pendingItems = queue ? listPendingItems(queue) : [];
   const pendingCount = pendingItems.filter((item) => item.profileId === profile.id).length;
 
   return (

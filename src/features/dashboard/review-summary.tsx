@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 
 import { formatList } from '@/core/format/phrases';
 import { formatCount } from '@/core/format/quantities';
-import { countPendingReviews, type ReviewQueue } from '@/core/reports/review-queue';
+import {
+  countPendingReviews,
+  listPendingItems,
+  type ReviewQueue,
+} from '@/core/reports/review-queue';
 import { Button } from '@/ui/components/button';
 import { SummaryCard } from '@/ui/components/summary-card';
 import { Text } from '@/ui/components/text';
@@ -14,11 +18,12 @@ import { spacing } from '@/ui/theme/tokens';
 const CONTENT_HEIGHT = 62;
 
 /** Splits a mixed queue by kind. Otherwise it names the senders, since the count is in the title. */
-function describeQueue({ reports, rewardRequests }: ReviewQueue): string {
+function describeQueue(queue: ReviewQueue): string {
+  const { reports, rewardRequests } = queue;
   if (reports.length > 0 && rewardRequests.length > 0) {
     return `${formatCount(reports.length, 'task')} and ${formatCount(rewardRequests.length, 'reward')}`;
   }
-  const names = new Set([...reports, ...rewardRequests].map(({ profile }) => profile.name));
+  const names = new Set(listPendingItems(queue).map(({ profile }) => profile.name));
   return `From ${formatList([...names])}`;
 }
 

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { ReviewQueue } from '@/core/reports/review-queue';
+import { listPendingItems, type ReviewQueue } from '@/core/reports/review-queue';
 import { Avatar } from '@/ui/components/avatar';
 import { ListCard } from '@/ui/components/card';
 import { LinkButton } from '@/ui/components/link-button';
@@ -23,7 +23,7 @@ export function ReviewList({
 }): ReactElement {
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   const [isSelecting, setIsSelecting] = useState(false);
-  const items = [...queue.reports, ...queue.rewardRequests];
+  const items = listPendingItems(queue);
   const openItem = items.find(({ id }) => id === openItemId) ?? items[0];
   const otherItems = items.filter((item) => item !== openItem);
 

@@ -7,12 +7,12 @@ import type { Task } from '@/core/tasks/task';
 import { deleteTask, saveTask } from '@/core/tasks/task-commands';
 import {
   DAILY_LIMIT_RANGE,
+  DEFAULT_TASK_OPTIONS,
   TASK_TITLE_MAX_LENGTH,
   TASK_VALUE_MIN_RANGE,
   type TaskInput,
   taskSchema,
 } from '@/core/tasks/task-schema';
-import { WEEKDAYS } from '@/core/time/day';
 import { CustomLimitBanner } from '@/features/common/custom-limit-banner';
 import { EditorScreen } from '@/features/common/editor-screen';
 import { createResolver } from '@/features/common/form-resolver';
@@ -31,13 +31,7 @@ const NEW_TASK: Omit<TaskInput, 'id'> = {
   title: '',
   icon: 'star',
   valueMin: 10,
-  countable: false,
-  dailyLimit: 1,
-  weekdays: [...WEEKDAYS],
-  timeOfDay: 'anyTime',
-  assignedProfileIds: [],
-  isShared: false,
-  active: true,
+  ...DEFAULT_TASK_OPTIONS,
 };
 
 function TaskEditor({
